@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+import { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+
+import { buildSessionRoutes, buildSignInRoutes } from './auth/routes';
+import { requireSession } from './auth/sessions';
+import { ApiError, createErrorHandler } from './http/errors';
+import { logRequests } from './http/requestLog';
+import type { ApiParts } from './parts';
+import { buildRecordRoutes } from './records/routes';
+
+const MAX_BODY_BYTES = 512 * 1024;
+
+export function buildApi(parts: ApiParts): Hono {
+  const api = new Hono();
+  api.onError(createErrorHandler(parts.logger));
+  api.notFound((context) => context.json({ error: 'not_found' }, 404));
+  api.use(logRequests(parts.logger));
+  api.on(
+    ['POST', 'PUT'],
+    '*',
+    bodyLimit({
+      maxSize: MAX_BODY_BYTES,
+      // The rest of the body stays unread, so the connection cannot carry another request.
+      onError: (context) => context.json({ error: 'body_too_large' }, 413, { Connection: 'close' }),
+    }),
+  );
+
+  api.get('/health', async (context) => {
+    await parts.database.execute(sql`select 1`).catch(() => {
+      throw new ApiError(503, 'database_unavailable');
+    });
+    return context.json({ ok: true });
+  });
+  api.route('/', buildSignInRoutes(parts));
+
+  // Every route below this line needs a session.
+  api.use(requireSession(parts));
+  api.route('/', buildSessionRoutes(parts));
+  api.route('/', buildRecordRoutes(parts));
+  return api;
+}

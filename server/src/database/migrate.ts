@@ -1,0 +1,19 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+
+import { MIGRATIONS_DIRECTORY } from '../paths';
+import type { Database } from './connection';
+import { databaseEpoch } from './tables';
+
+/** Applies pending migrations. An advisory lock serialises processes that start together. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const client = await database.$client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('flagfall migrations'))");
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await database.insert(databaseEpoch).values({}).onConflictDoNothing();
+  } finally {
+    // Destroying the connection releases the lock.
+    client.release(true);
+  }
+}

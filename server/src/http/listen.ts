@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { getRequestListener } from '@hono/node-server';
+
+const SHUTDOWN_TIMEOUT_MS = 5000;
+
+export interface Listener {
+  url: string;
+  /** Stops accepting connections and lets running requests finish. */
+  close(): Promise<void>;
+}
+
+export async function startListener(
+  app: { fetch: Parameters<typeof getRequestListener>[0] },
+  host: string,
+  port: number,
+): Promise<Listener> {
+  const server = createServer(getRequestListener(app.fetch)).listen(port, host);
+  await once(server, 'listening');
+  return {
+    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    async close() {
+      const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await once(server.close(), 'close');
+      clearTimeout(timeout);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { Hono, type Handler } from 'hono';
+import type { z } from 'zod';
+
+import { bookingRecordSchema } from '@/core/contract/booking';
+import { changesQuerySchema } from '@/core/contract/changes';
+import { profileSchema } from '@/core/contract/profile';
+import { shiftSchema } from '@/core/contract/shift';
+import { vehicleSchema } from '@/core/contract/vehicle';
+import { MINUTE_MS, toInstant, type Instant } from '@/core/time';
+
+import type { SignedInEnv } from '../auth/sessions';
+import { ApiError } from '../http/errors';
+import { readJsonBody, readQuery } from '../http/validation';
+import type { ApiParts } from '../parts';
+import { saveBooking } from './bookings';
+import { readChanges, readRecentChanges } from './changes';
+import { saveProfile } from './profiles';
+import { saveShift } from './shifts';
+import { capBookingStamps, capShiftStamps, capStamp } from './stamps';
+import { writeAsUser, type UserWrite } from './userWrite';
+import { saveVehicle } from './vehicles';
+
+const MAX_STAMP_LEAD_MS = MINUTE_MS;
+
+export function buildRecordRoutes({ database, now }: ApiParts): Hono<SignedInEnv> {
+  function handleUpload<Value extends object>(
+    schema: z.ZodType<Value>,
+    capStamps: (record: Value, limit: Instant) => Value,
+    save: (write: UserWrite, record: Value) => Promise<Value>,
+  ): Handler<SignedInEnv> {
+    return async (context) => {
+      const record = await readJsonBody(context, schema);
+      if ('id' in record && record.id !== context.req.param('id')?.toLowerCase()) {
+        throw new ApiError(422, 'id_mismatch', ['id']);
+      }
+      const capped = capStamps(record, toInstant(now() + MAX_STAMP_LEAD_MS));
+      const { userId } = context.get('session');
+      return context.json(await writeAsUser(database, userId, (write) => save(write, capped)));
+    };
+  }
+
+  return new Hono<SignedInEnv>()
+    .put('/profile', handleUpload(profileSchema, capStamp, saveProfile))
+    .put('/vehicles/:id', handleUpload(vehicleSchema, capStamp, saveVehicle))
+    .put('/shifts/:id', handleUpload(shiftSchema, capShiftStamps, saveShift))
+    .put('/bookings/:id', handleUpload(bookingRecordSchema, capBookingStamps, saveBooking))
+    .get('/changes', async (context) => {
+      const session = context.get('session');
+      const { after } = readQuery(context, changesQuerySchema);
+      const changes = await readChanges(database, session, after);
+      return context.json({ ...changes, epoch: session.epoch, serverTime: toInstant(now()) });
+    })
+    .get('/changes/recent', async (context) => {
+      const { userId, epoch } = context.get('session');
+      const changes = await readRecentChanges(database, userId, now());
+      return context.json({ ...changes, epoch, serverTime: toInstant(now()) });
+    });
+}

@@ -1,0 +1,34 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import type { Vehicle } from '@/core/contract/vehicle';
+import { mergeVersions } from '@/core/sync/merge';
+
+import type { Queryable } from '../database/connection';
+import { vehicles } from './tables';
+import { omitSyncColumns, type UserWrite } from './userWrite';
+
+export async function readVehicles(
+  database: Queryable,
+  userId: string,
+  condition?: SQL,
+): Promise<Vehicle[]> {
+  const rows = await database
+    .select()
+    .from(vehicles)
+    .where(and(eq(vehicles.userId, userId), condition));
+  return rows.map(omitSyncColumns);
+}
+
+export async function saveVehicle(
+  { transaction, ...owner }: UserWrite,
+  incoming: Vehicle,
+): Promise<Vehicle> {
+  const [stored] = await readVehicles(transaction, owner.userId, eq(vehicles.id, incoming.id));
+  const merged = mergeVersions(stored ?? incoming, incoming);
+  const row = { ...merged, ...owner };
+  await transaction
+    .insert(vehicles)
+    .values(row)
+    .onConflictDoUpdate({ target: [vehicles.userId, vehicles.id], set: row });
+  return merged;
+}
