@@ -1,0 +1,37 @@
+import { defineMessages } from '../defineMessages';
+
+export const settings = defineMessages({
+  en: {
+    title: 'Settings',
+    profileAndVehicles: 'Profile and vehicles',
+    language: 'Language',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    textSize: 'Text size',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutMessage: 'Records kept on this phone stay closed until you sign in again.',
+    signOutKeep: 'Sign out and keep records',
+    signOutErase: 'Sign out and remove records',
+    eraseUnsentTitle_one: '{{count}} record is not uploaded',
+    eraseUnsentTitle_other: '{{count}} records are not uploaded',
+    eraseUnsentMessage: 'Those changes exist only on this phone. Removing them cannot be undone.',
+    eraseUnsentConfirm: 'Remove them anyway',
+  },
+  zh: {
+    title: '設定',
+    profileAndVehicles: '個人資料及車輛',
+    language: '語言',
+    theme: '外觀',
+    themes: { system: '跟隨手機', light: '淺色', dark: '深色' },
+    textSize: '字體大小',
+    signOut: '登出',
+    signOutTitle: '登出？',
+    signOutMessage: '保留在手機的記錄會鎖上，直至你再次登入。',
+    signOutKeep: '登出並保留記錄',
+    signOutErase: '登出並移除手機上的記錄',
+    eraseUnsentTitle_other: '有 {{count}} 項記錄尚未上載',
+    eraseUnsentMessage: '這些改動只存在這部手機，移除後不能還原。',
+    eraseUnsentConfirm: '仍然移除',
+  },
+});

@@ -1,0 +1,88 @@
+import { changesPageSchema, type ChangesPage } from '@/core/contract/changes';
+import { SECOND_MS, toMillis } from '@/core/time';
+import type { Checkpoint } from '@/db/checkpoint';
+import type { RecordStore, RecordTransaction } from '@/db/recordStore';
+
+import type { Backend } from '../backend/backend';
+import type { Clock } from '../ports';
+import { adoptRecord, closeSupersededShifts } from './adoption';
+import { requeueEntries } from './requeue';
+import type { SyncOutcome } from './upload';
+
+/** A smaller change of the clock offset is network latency, and not worth a disk write. */
+const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
+
+async function adoptPage(transaction: RecordTransaction, page: ChangesPage): Promise<void> {
+  const shiftIds = page.shifts.map((shift) => shift.id);
+  await transaction.preload('shift', shiftIds);
+  if (page.profile) await adoptRecord(transaction, 'profile', page.profile);
+  for (const vehicle of page.vehicles) await adoptRecord(transaction, 'vehicle', vehicle);
+  for (const shift of page.shifts) await adoptRecord(transaction, 'shift', shift);
+  for (const booking of page.bookings) await adoptRecord(transaction, 'booking', booking);
+  await closeSupersededShifts(transaction, shiftIds);
+}
+
+function wasServerRestored(checkpoint: Checkpoint, page: ChangesPage): boolean {
+  const isNewEpoch = checkpoint.epoch !== null && checkpoint.epoch !== page.epoch;
+  return isNewEpoch || page.cursor < checkpoint.cursor;
+}
+
+/** The server may have lost any record, so all of them go up again and all of its come down. */
+async function restartFromZero(records: RecordStore, epoch: string): Promise<void> {
+  await records.loadHistory();
+  await requeueEntries(records, records.listEntries());
+  await records.transact(async (transaction) => {
+    transaction.checkpointChanges = { cursor: 0, epoch };
+  });
+}
+
+/** Fetches what Home needs ahead of the full download, which starts with the oldest records. */
+export async function downloadRecent(records: RecordStore, backend: Backend): Promise<SyncOutcome> {
+  const reply = await backend.send({
+    method: 'GET',
+    path: '/changes/recent',
+    replySchema: changesPageSchema,
+  });
+  if (reply.kind === 'ok')
+    await records.transact((transaction) => adoptPage(transaction, reply.value));
+  return reply.kind;
+}
+
+export async function downloadChanges(
+  records: RecordStore,
+  backend: Backend,
+  clock: Clock,
+): Promise<SyncOutcome> {
+  for (;;) {
+    const requested = records.getCheckpoint();
+    const reply = await backend.send({
+      method: 'GET',
+      path: '/changes',
+      query: { after: requested.cursor },
+      replySchema: changesPageSchema,
+    });
+    if (reply.kind !== 'ok') return reply.kind;
+
+    const page = reply.value;
+    if (wasServerRestored(requested, page)) {
+      await restartFromZero(records, page.epoch);
+      continue;
+    }
+
+    const offsetMs = toMillis(page.serverTime) - clock.now();
+    const hasClockMoved = Math.abs(offsetMs - requested.clockOffsetMs) > CLOCK_TOLERANCE_MS;
+    const isComplete = await records.transact(async (transaction) => {
+      await adoptPage(transaction, page);
+      // Quarantining a record rewinds the cursor, possibly while this page was on its way.
+      const wasRewound = records.getCheckpoint().cursor !== requested.cursor;
+      transaction.checkpointChanges = {
+        cursor: wasRewound ? 0 : page.cursor,
+        epoch: page.epoch,
+        clockOffsetMs: hasClockMoved ? offsetMs : requested.clockOffsetMs,
+        isRestored: requested.isRestored || !page.more,
+      };
+      return !page.more && !wasRewound;
+    });
+    if (isComplete) return 'ok';
+  }
+}
