@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppServices } from '@/hooks/useServices';
+import { SignedInDriverContext } from '@/providers/contexts';
+
+/** A page opened by a link or a notification gets the tabs underneath it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+const FORM_ROUTE = /\/(new|edit)$/;
+
+export default function DriverLayout(): ReactElement | null {
+  const driver = useStore(useAppServices().session, (state) => state.driver);
+  if (!driver) return null;
+  return (
+    <SignedInDriverContext value={driver}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // Full screen, because keyboard avoidance miscounts the top gap of an iOS page sheet.
+          presentation: FORM_ROUTE.test(route.name) ? 'fullScreenModal' : 'card',
+        })}
+      />
+    </SignedInDriverContext>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { VehicleEditor } from '@/ui/vehicles/VehicleEditor';
+
+export default function NewVehicleRoute(): ReactElement {
+  return <VehicleEditor />;
+}

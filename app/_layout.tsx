@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppServices } from '@/hooks/useServices';
+import { StartupGate } from '@/ui/shell/StartupGate';
+
+function SessionStack(): ReactElement {
+  const hasOpenRecords = useStore(
+    useAppServices().session,
+    ({ account, isSignInDeferred }) => account?.status === 'active' || isSignInDeferred,
+  );
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={hasOpenRecords} redirectTo="/sign-in">
+        <Stack.Screen name="(driver)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasOpenRecords} redirectTo="/">
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function AppLayout(): ReactElement {
+  return (
+    <StartupGate>
+      <SessionStack />
+    </StartupGate>
+  );
+}

@@ -1,0 +1,4 @@
+import { createDevicePorts } from '@/device';
+import { launch } from '@/launch';
+
+launch(createDevicePorts());

@@ -1,0 +1,64 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corner, gap, usePalette } from '@/ui/theme';
+
+import { Typography } from './Typography';
+
+interface DialogProps {
+  title: string;
+  /** Called for Android's back button. A tap outside does nothing, so a slip loses no input. */
+  onDismiss(): void;
+}
+
+/** A sheet at the bottom of the screen, within the thumb's reach. It shows while it is mounted. */
+export function Dialog({
+  title,
+  onDismiss,
+  children,
+}: PropsWithChildren<DialogProps>): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          { backgroundColor: palette.backdrop, paddingTop: insets.top + gap.lg },
+        ]}
+      >
+        <View style={[styles.sheet, { backgroundColor: palette.card }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + gap.lg }]}
+          >
+            <Typography role="heading" variant="heading">
+              {title}
+            </Typography>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    maxWidth: 480,
+    flexShrink: 1,
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+  },
+  content: { padding: gap.lg, gap: gap.md },
+});

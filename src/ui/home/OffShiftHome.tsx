@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { useFormats } from '@/hooks/useFormats';
+import { useNow } from '@/hooks/useNow';
+import { NextBookingCard } from '@/ui/bookings/NextBooking';
+import { Page } from '@/ui/components/Page';
+import { UploadIndicator } from '@/ui/sync/UploadIndicator';
+
+import { StartCard } from './StartCard';
+import { TodayCard } from './TodayCard';
+
+export function OffShiftHome(): ReactElement {
+  const { formatDay } = useFormats();
+  const now = useNow();
+  return (
+    <Page kind="tab" title={formatDay(now)}>
+      <StartCard now={now} />
+      <UploadIndicator />
+      <TodayCard now={now} />
+      <NextBookingCard />
+    </Page>
+  );
+}
