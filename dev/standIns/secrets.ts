@@ -1,0 +1,7 @@
+import type { SecretStore } from '@/services/ports';
+
+export const browserSecrets: SecretStore = {
+  get: async (key) => localStorage.getItem(`secret:${key}`),
+  set: async (key, value) => localStorage.setItem(`secret:${key}`, value),
+  remove: async (key) => localStorage.removeItem(`secret:${key}`),
+};

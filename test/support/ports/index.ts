@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import { createStore } from 'zustand/vanilla';
+
+import { createManualClock } from '../manualClock';
+import { createMemorySecrets, createMemoryStorage } from '../memoryStorage';
+
+/** DevicePorts in memory. Without an `http` override the backend is unreachable. */
+export function createTestPorts(overrides = {}) {
+  const databases = new Map();
+  const isOnline = createStore(() => true);
+  const isActive = createStore(() => true);
+  return {
+    databases,
+    clock: createManualClock(),
+    uuid: randomUUID,
+    random: () => 0.5,
+    openStorage(name) {
+      if (!databases.has(name)) databases.set(name, createMemoryStorage());
+      return databases.get(name);
+    },
+    secrets: createMemorySecrets(),
+    http: { request: () => Promise.reject(new Error('No network')) },
+    network: {
+      isOnline: isOnline.getState,
+      subscribe: isOnline.subscribe,
+      setOnline: isOnline.setState,
+    },
+    lifecycle: {
+      isActive: isActive.getState,
+      subscribe: isActive.subscribe,
+      setActive: isActive.setState,
+    },
+    haptics: { signalKeyPress() {}, signalSuccess() {} },
+    systemLocale: 'en',
+    appVersion: '1.0.0',
+    applySystemTheme() {},
+    async openSystemSettings() {},
+    async openUrl() {},
+    async shareText() {},
+    keepScreenAwake: () => () => {},
+    DateTimePicker: ({ children }) => children,
+    ...overrides,
+  };
+}
