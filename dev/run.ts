@@ -8,6 +8,7 @@ import { API_PORT, APP_PORT, SAMPLE_DRIVER_EMAIL, STAND_INS_PORT } from './defau
 import { spawnExpo } from './expoCli';
 import { seedSampleDriver } from './sample/seedSampleDriver';
 import { startDevServer } from './server';
+import { startDevFeeds } from './services/feeds';
 import { getDatabaseUrl } from './services/localDatabase';
 
 const APP_URL = `http://localhost:${APP_PORT}`;
@@ -33,8 +34,9 @@ async function startBundler(): Promise<ChildProcess> {
 
 void runProcess(async (logger) => {
   logger.level = 'warn';
+  const databaseUrl = process.env.DATABASE_URL || getDatabaseUrl('flagfall_dev');
   const server = await startDevServer({
-    databaseUrl: process.env.DATABASE_URL || getDatabaseUrl('flagfall_dev'),
+    databaseUrl,
     host: flags.lan ? '0.0.0.0' : '127.0.0.1',
     apiPort: API_PORT,
     standInsPort: STAND_INS_PORT,
@@ -43,6 +45,7 @@ void runProcess(async (logger) => {
     onMail: (mail) => console.log(`Mail to ${mail.to}: ${mail.subject}`),
   });
   await seedSampleDriver(server.parts);
+  const feeds = await startDevFeeds(server.parts, databaseUrl);
   const bundler = flags['server-only'] ? undefined : await startBundler();
 
   console.log(bundler ? `\nOpen ${APP_URL}` : `\nThe API is at http://localhost:${API_PORT}`);
@@ -53,6 +56,7 @@ void runProcess(async (logger) => {
 
   return async () => {
     bundler?.kill();
+    await feeds.close();
     await server.close();
   };
 });

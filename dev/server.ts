@@ -11,6 +11,7 @@ import { startListener } from '@server/http/listen';
 import { createSmtpMailer, type Mail } from '@server/mail/mailer';
 import type { ApiParts } from '@server/parts';
 
+import { mountAccountStandIns } from './services/account';
 import { ensureDatabase } from './services/localDatabase';
 import { startMailbox, type Mailbox } from './services/mailbox';
 
@@ -67,6 +68,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     now,
     authSecret: randomBytes(32).toString('hex'),
     trustedProxyCount: 0,
+    ...(await mountAccountStandIns(standIns, standInsListener.url, now)),
   };
   const apiListener = await startListener(
     allowPreviewOrigin(buildApi(parts)),

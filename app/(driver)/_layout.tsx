@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useAppServices } from '@/hooks/useServices';
 import { SignedInDriverContext } from '@/providers/contexts';
+import { NotificationLinks } from '@/ui/notifications/NotificationLinks';
 
 /** A page opened by a link or a notification gets the tabs underneath it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -22,6 +23,7 @@ export default function DriverLayout(): ReactElement | null {
           presentation: FORM_ROUTE.test(route.name) ? 'fullScreenModal' : 'card',
         })}
       />
+      <NotificationLinks />
     </SignedInDriverContext>
   );
 }

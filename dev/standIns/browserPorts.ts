@@ -2,6 +2,12 @@ import { createPortablePorts } from '@/device/portable';
 import type { DevicePorts } from '@/services/ports';
 
 import { apiUrl } from './addresses';
+import { createBrowserAccountPorts } from './account';
+import { createBrowserBookingPorts } from './bookings';
+import { createBrowserBooksPorts } from './books';
+import { createBrowserFarePorts } from './fares';
+import { createBrowserInfoPorts } from './info';
+import { createBrowserWalletPorts } from './wallet';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { recordDeviceEvent } from './deviceLog';
 import { applyOfflineSwitch } from './offlineSwitch';
@@ -12,6 +18,12 @@ export function createBrowserPorts(): DevicePorts {
   return {
     ...portablePorts,
     ...applyOfflineSwitch(portablePorts),
+    ...createBrowserAccountPorts(),
+    ...createBrowserBookingPorts(),
+    ...createBrowserBooksPorts(),
+    ...createBrowserFarePorts(),
+    ...createBrowserInfoPorts(),
+    ...createBrowserWalletPorts(),
     secrets: browserSecrets,
     haptics: { signalKeyPress: () => undefined, signalSuccess: () => recordDeviceEvent('haptic') },
     applySystemTheme(_scheme, backgroundColor) {

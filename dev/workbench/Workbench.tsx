@@ -3,8 +3,12 @@ import './workbench.css';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { AlertPanel } from './AlertPanel';
 import { DevicePanel } from './DevicePanel';
+import { GpsPanel } from './GpsPanel';
+import { LockScreenPanel } from './LockScreenPanel';
 import { MailboxPanel } from './MailboxPanel';
+import { StorePanel } from './StorePanel';
 
 const MIN_WIDE_WIDTH = 900;
 
@@ -17,10 +21,17 @@ export function Workbench({ children }: PropsWithChildren): ReactElement {
         <aside aria-label="Workbench: phone">
           <MailboxPanel />
           <DevicePanel />
+          <StorePanel />
         </aside>
       )}
       <main>{children}</main>
-      {isWide && <aside aria-label="Workbench: surroundings"></aside>}
+      {isWide && (
+        <aside aria-label="Workbench: surroundings">
+          <LockScreenPanel />
+          <GpsPanel />
+          <AlertPanel />
+        </aside>
+      )}
     </div>
   );
 }

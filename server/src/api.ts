@@ -2,10 +2,15 @@ import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
+import { buildAccountRoutes } from './account/routes';
+import { buildAlertRoutes } from './alerts/routes';
+import { buildAppleRoutes } from './apple/routes';
 import { buildSessionRoutes, buildSignInRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
+import { buildFareRoutes } from './fares/routes';
 import { ApiError, createErrorHandler } from './http/errors';
 import { logRequests } from './http/requestLog';
+import { buildInfoRoutes } from './info/routes';
 import type { ApiParts } from './parts';
 import { buildRecordRoutes } from './records/routes';
 
@@ -33,10 +38,15 @@ export function buildApi(parts: ApiParts): Hono {
     return context.json({ ok: true });
   });
   api.route('/', buildSignInRoutes(parts));
+  api.route('/', buildAppleRoutes(parts));
 
   // Every route below this line needs a session.
   api.use(requireSession(parts));
   api.route('/', buildSessionRoutes(parts));
   api.route('/', buildRecordRoutes(parts));
+  api.route('/', buildAccountRoutes(parts));
+  api.route('/', buildFareRoutes(parts));
+  api.route('/', buildInfoRoutes(parts));
+  api.route('/', buildAlertRoutes(parts));
   return api;
 }

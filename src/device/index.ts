@@ -7,6 +7,12 @@ import { Appearance, Share } from 'react-native';
 
 import type { DevicePorts } from '@/services/ports';
 
+import { createAccountPorts } from './account';
+import { createBookingPorts } from './bookings';
+import { createBooksPorts } from './books';
+import { createFarePorts } from './fares';
+import { createInfoPorts } from './info';
+import { createWalletPorts } from './wallet';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 import { createPortablePorts } from './portable';
 import { createSecretStore } from './secrets';
@@ -16,6 +22,12 @@ export function createDevicePorts(apiUrl = readBuildSetting('apiUrl')): DevicePo
   if (!apiUrl) throw new Error('FLAGFALL_API_URL was not set when this app was built');
   return {
     ...createPortablePorts(apiUrl),
+    ...createAccountPorts(),
+    ...createBookingPorts(),
+    ...createBooksPorts(),
+    ...createFarePorts(),
+    ...createInfoPorts(),
+    ...createWalletPorts(),
     // A background launch on a locked phone must still be able to read the session token.
     secrets: createSecretStore(AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY),
     haptics: {

@@ -6,6 +6,12 @@ import { openLogbook, type Logbook } from '@/repositories/logbook';
 
 import type { Backend } from './backend/backend';
 import type { DriverContext, PhoneContext } from './context';
+import { openAccountServices, type AccountServices } from './account';
+import { openBookingServices, type BookingServices } from './bookings';
+import { openBooksServices, type BooksServices } from './books';
+import { openFareServices, type FareServices } from './fares';
+import { openInfoServices, type InfoServices } from './info';
+import { eraseWallet, openWalletServices, type WalletServices } from './wallet';
 import type { DevicePorts } from './ports';
 import { createSync, type Sync } from './sync/sync';
 
@@ -17,6 +23,12 @@ export interface Driver {
   records: RecordStore;
   logbook: Logbook;
   sync: Sync;
+  account: AccountServices;
+  bookings: BookingServices;
+  books: BooksServices;
+  fares: FareServices;
+  info: InfoServices;
+  wallet: WalletServices;
   /** The amount typed on Home's keypad and not yet logged. */
   keypadText: StoreApi<string>;
   close(): Promise<void>;
@@ -37,6 +49,16 @@ export async function openDriver(
   const logbook = openLogbook({ records, now: clock.now, uuid });
   const context: DriverContext = { ...phone, storeId, accountStorage, records, logbook, backend };
 
+  const [account, bookings, books, fares, info, wallet] = await Promise.all([
+    openAccountServices(context),
+    openBookingServices(context),
+    openBooksServices(context),
+    openFareServices(context),
+    openInfoServices(context),
+    openWalletServices(context),
+  ]);
+  const features = { account, bookings, books, fares, info, wallet };
+
   const sync = createSync(context);
   sync.start();
   // A failed load shows as `history: 'failed'`, where the screens offer a retry.
@@ -49,10 +71,13 @@ export async function openDriver(
     records,
     logbook,
     sync,
+    ...features,
     keypadText: createStore(() => ''),
     async close() {
       cancelHistoryLoad();
       sync.stop();
+      // One feature's failure must not keep the others running for a signed-out driver.
+      await Promise.allSettled(Object.values(features).map((feature) => feature.close()));
       await records.close();
     },
   };
@@ -60,5 +85,6 @@ export async function openDriver(
 
 /** Removes all that this phone holds for an account. Its driver must be closed first. */
 export async function eraseDriverData(ports: DevicePorts, storeId: string): Promise<void> {
+  await eraseWallet(ports, storeId);
   await openAccountStorage(ports, storeId).clear();
 }

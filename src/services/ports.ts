@@ -5,6 +5,13 @@ import type { Locale } from '@/core/contract/profile';
 import type { Instant } from '@/core/time';
 import type { KeyValueStorage } from '@/db/keyValueStorage';
 
+import type { AccountPorts } from './account/ports';
+import type { BookingPorts } from './bookings/ports';
+import type { BooksPorts } from './books/ports';
+import type { FarePorts } from './fares/ports';
+import type { InfoPorts } from './info/ports';
+import type { WalletPorts } from './wallet/ports';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -49,7 +56,8 @@ export interface DateTimePickerProps {
 }
 
 /** Everything that the app needs from the phone. An entry point hands these to `launch`. */
-export interface DevicePorts {
+export interface DevicePorts
+  extends AccountPorts, BookingPorts, BooksPorts, FarePorts, InfoPorts, WalletPorts {
   clock: Clock;
   uuid(): string;
   /** A number in [0, 1), for retry jitter. */

@@ -4,12 +4,14 @@ import { useStore } from 'zustand';
 
 import type { Shift } from '@/core/contract/shift';
 import { useDriver } from '@/hooks/useServices';
+import { AdBanner } from '@/ui/account/AdBanner';
 import { NextBookingStrip } from '@/ui/bookings/NextBooking';
 import { Inline } from '@/ui/components/Inline';
 import { Page } from '@/ui/components/Page';
 import { Typography } from '@/ui/components/Typography';
 import { useIsSettled } from '@/ui/interaction/useIsSettled';
 import { gap, TAP_SIZE } from '@/ui/theme';
+import { WalletButton } from '@/ui/wallet/WalletButton';
 
 import { FareKeypad } from './FareKeypad';
 import { LastFare } from './LastFare';
@@ -41,7 +43,9 @@ export function OnShiftHome({ shift }: { shift: Shift }): ReactElement {
         <OpenShiftCard shift={shift} />
         <Inline>
           <NextBookingStrip />
+          <WalletButton />
         </Inline>
+        <AdBanner />
       </ScrollView>
       <View style={styles.entry}>
         <Inline spread style={styles.amountLine}>

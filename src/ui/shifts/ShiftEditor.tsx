@@ -10,6 +10,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
 import { useLogbook } from '@/hooks/useServices';
+import { HandoverButton } from '@/ui/books/HandoverButton';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Card, Divider } from '@/ui/components/Card';
 import { FormPage } from '@/ui/components/FormPage';
@@ -65,6 +66,7 @@ export function ShiftEditor({ shift }: { shift: Shift }): ReactElement {
   return (
     <FormPage
       kind="stack"
+      headerAction={<HandoverButton shift={shift} />}
       title={formatDay(shift.startAt)}
       saveLabel={t(form.isDirty ? 'common.save' : 'common.done')}
       hasProblems={form.hasProblems}

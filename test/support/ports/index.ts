@@ -4,6 +4,12 @@ import { createStore } from 'zustand/vanilla';
 
 import { createManualClock } from '../manualClock';
 import { createMemorySecrets, createMemoryStorage } from '../memoryStorage';
+import { createTestAccountPorts } from './account';
+import { createTestBookingPorts } from './bookings';
+import { createTestBooksPorts } from './books';
+import { createTestFarePorts } from './fares';
+import { createTestInfoPorts } from './info';
+import { createTestWalletPorts } from './wallet';
 
 /** DevicePorts in memory. Without an `http` override the backend is unreachable. */
 export function createTestPorts(overrides = {}) {
@@ -40,6 +46,12 @@ export function createTestPorts(overrides = {}) {
     async shareText() {},
     keepScreenAwake: () => () => {},
     DateTimePicker: ({ children }) => children,
+    ...createTestAccountPorts(),
+    ...createTestBookingPorts(),
+    ...createTestBooksPorts(),
+    ...createTestFarePorts(),
+    ...createTestInfoPorts(),
+    ...createTestWalletPorts(),
     ...overrides,
   };
 }

@@ -1,0 +1,5 @@
+import type { AccountPorts } from '@/services/account/ports';
+
+export function createBrowserAccountPorts(): AccountPorts {
+  return {};
+}

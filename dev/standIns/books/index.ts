@@ -1,0 +1,5 @@
+import type { BooksPorts } from '@/services/books/ports';
+
+export function createBrowserBooksPorts(): BooksPorts {
+  return {};
+}

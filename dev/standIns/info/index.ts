@@ -1,0 +1,5 @@
+import type { InfoPorts } from '@/services/info/ports';
+
+export function createBrowserInfoPorts(): InfoPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BookingPorts } from '@/services/bookings/ports';
+
+export function createBookingPorts(): BookingPorts {
+  return {};
+}

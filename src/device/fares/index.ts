@@ -1,0 +1,5 @@
+import type { FarePorts } from '@/services/fares/ports';
+
+export function createFarePorts(): FarePorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WalletPorts } from '@/services/wallet/ports';
+
+export function createWalletPorts(): WalletPorts {
+  return {};
+}
