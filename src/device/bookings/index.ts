@@ -1,5 +1,7 @@
 import type { BookingPorts } from '@/services/bookings/ports';
 
+import { createNotifications } from './notifications';
+
 export function createBookingPorts(): BookingPorts {
-  return {};
+  return { notifications: createNotifications() };
 }

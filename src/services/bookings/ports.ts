@@ -1,1 +1,5 @@
-export type BookingPorts = object;
+import type { Notifications } from '../notifications/ports';
+
+export interface BookingPorts {
+  notifications: Notifications;
+}

@@ -1,3 +1,6 @@
-export function createTestBookingPorts() {
-  return {};
+import { createFakeNotifications } from '../../../dev/standIns/bookings/fakeNotifications';
+import { createManualClock } from '../manualClock';
+
+export function createTestBookingPorts(clock = createManualClock()) {
+  return { notifications: createFakeNotifications(clock) };
 }
