@@ -7,6 +7,15 @@ const OUTPUT_DIRECTORY = 'dist/native';
 const PLATFORMS = ['ios', 'android'];
 const FORBIDDEN_SOURCE = /^\/?(dev|test|bench|server)\/|^\/?(app|src)\/.*__tests__/;
 
+interface SourceMap {
+  sources?: string[];
+  sections?: { map: SourceMap }[];
+}
+
+function listSources({ sources = [], sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap((section) => listSources(section.map))];
+}
+
 execFileSync(
   'npx',
   [
@@ -29,7 +38,7 @@ for (const platform of PLATFORMS) {
   const mapName = readdirSync(directory).find((name) => name.endsWith('.js.map'));
   if (!mapName) throw new Error(`No source map in ${directory}`);
   const mapPath = path.join(directory, mapName);
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(mapPath, 'utf8'));
+  const sources = listSources(JSON.parse(readFileSync(mapPath, 'utf8')));
   if (!sources.includes('/src/launch.tsx')) {
     throw new Error(`${mapPath} does not list /src/launch.tsx, so its paths cannot be checked`);
   }
