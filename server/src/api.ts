@@ -11,6 +11,7 @@ import { buildFareRoutes } from './fares/routes';
 import { ApiError, createErrorHandler } from './http/errors';
 import { logRequests } from './http/requestLog';
 import { buildInfoRoutes } from './info/routes';
+import { limitSessionRequests } from './limits/sessionRequests';
 import type { ApiParts } from './parts';
 import { buildRecordRoutes } from './records/routes';
 
@@ -41,7 +42,7 @@ export function buildApi(parts: ApiParts): Hono {
   api.route('/', buildAppleRoutes(parts));
 
   // Every route below this line needs a session.
-  api.use(requireSession(parts));
+  api.use(requireSession(parts), limitSessionRequests(parts));
   api.route('/', buildSessionRoutes(parts));
   api.route('/', buildRecordRoutes(parts));
   api.route('/', buildAccountRoutes(parts));

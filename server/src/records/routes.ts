@@ -8,14 +8,14 @@ import { shiftSchema } from '@/core/contract/shift';
 import { vehicleSchema } from '@/core/contract/vehicle';
 import { MINUTE_MS, toInstant, type Instant } from '@/core/time';
 
-import type { SignedInEnv } from '../auth/sessions';
+import type { SessionInfo, SignedInEnv } from '../auth/sessions';
 import { ApiError } from '../http/errors';
 import { readJsonBody, readQuery } from '../http/validation';
 import type { ApiParts } from '../parts';
 import { saveBooking } from './bookings';
 import { readChanges, readRecentChanges } from './changes';
 import { saveProfile } from './profiles';
-import { saveShift } from './shifts';
+import { createShiftUploader } from './shifts';
 import { capBookingStamps, capShiftStamps, capStamp } from './stamps';
 import { writeAsUser, type UserWrite } from './userWrite';
 import { saveVehicle } from './vehicles';
@@ -26,7 +26,7 @@ export function buildRecordRoutes({ database, now }: ApiParts): Hono<SignedInEnv
   function handleUpload<Value extends object>(
     schema: z.ZodType<Value>,
     capStamps: (record: Value, limit: Instant) => Value,
-    save: (write: UserWrite, record: Value) => Promise<Value>,
+    save: (session: SessionInfo, record: Value) => Promise<Value>,
   ): Handler<SignedInEnv> {
     return async (context) => {
       const record = await readJsonBody(context, schema);
@@ -34,16 +34,23 @@ export function buildRecordRoutes({ database, now }: ApiParts): Hono<SignedInEnv
         throw new ApiError(422, 'id_mismatch', ['id']);
       }
       const capped = capStamps(record, toInstant(now() + MAX_STAMP_LEAD_MS));
-      const { userId } = context.get('session');
-      return context.json(await writeAsUser(database, userId, (write) => save(write, capped)));
+      return context.json(await save(context.get('session'), capped));
     };
   }
 
+  function withUserLock<Value>(save: (write: UserWrite, record: Value) => Promise<Value>) {
+    return ({ userId }: SessionInfo, record: Value): Promise<Value> =>
+      writeAsUser(database, userId, (write) => save(write, record));
+  }
+
   return new Hono<SignedInEnv>()
-    .put('/profile', handleUpload(profileSchema, capStamp, saveProfile))
-    .put('/vehicles/:id', handleUpload(vehicleSchema, capStamp, saveVehicle))
-    .put('/shifts/:id', handleUpload(shiftSchema, capShiftStamps, saveShift))
-    .put('/bookings/:id', handleUpload(bookingRecordSchema, capBookingStamps, saveBooking))
+    .put('/profile', handleUpload(profileSchema, capStamp, withUserLock(saveProfile)))
+    .put('/vehicles/:id', handleUpload(vehicleSchema, capStamp, withUserLock(saveVehicle)))
+    .put('/shifts/:id', handleUpload(shiftSchema, capShiftStamps, createShiftUploader(database)))
+    .put(
+      '/bookings/:id',
+      handleUpload(bookingRecordSchema, capBookingStamps, withUserLock(saveBooking)),
+    )
     .get('/changes', async (context) => {
       const session = context.get('session');
       const { after } = readQuery(context, changesQuerySchema);

@@ -1,14 +1,18 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
+import { DatabaseError } from 'pg';
 
 import { MAX_LINES_PER_SHIFT, type Shift } from '@/core/contract/shift';
 import { isOpenShift, resolveOpenShifts } from '@/core/shifts/openShifts';
 import { countStoredLines, excludeDeleted } from '@/core/shifts/totals';
 import { mergeShifts } from '@/core/sync/merge';
 
+import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
-import { readShifts, writeShift } from './shiftRows';
+import { prepareShiftStatements, readShifts, type ShiftOwner } from './shiftRows';
 import { incomeLines, shifts } from './tables';
-import { takeChangeNumber, type UserWrite } from './userWrite';
+import { writeAsUser, type UserWrite } from './userWrite';
+
+const UNIQUE_VIOLATION = '23505';
 
 /** A booking's income line takes the booking's id, and counts only in the first shift to hold it. */
 async function deleteRepeatedIncome(
@@ -41,31 +45,55 @@ async function deleteRepeatedIncome(
   };
 }
 
-/** Merges an upload into the stored shift, and returns the shift as stored. */
-export async function saveShift(write: UserWrite, incoming: Shift): Promise<Shift> {
-  const { transaction, userId } = write;
-  const [stored] = await readShifts(transaction, userId, eq(shifts.id, incoming.id));
+function mergeUpload(stored: Shift | undefined, incoming: Shift): Shift {
   const merged = mergeShifts(stored ?? incoming, incoming);
   if (countStoredLines(merged) > MAX_LINES_PER_SHIFT) {
     throw new ApiError(422, 'too_many_lines', ['incomeLines', 'expenseLines']);
   }
-  let saved = await deleteRepeatedIncome(write, merged, stored);
+  return merged;
+}
 
-  const isOpening = isOpenShift(saved) && !(stored && isOpenShift(stored));
-  const [otherOpen] = isOpening ? await readShifts(transaction, userId, isNull(shifts.endAt)) : [];
-  if (!otherOpen) {
-    await writeShift(write, saved, stored);
-    return saved;
-  }
+/** Merges an upload under the user's lock, settles its conflicts, and returns it as stored. */
+export async function saveShift(write: UserWrite, incoming: Shift): Promise<Shift> {
+  const { transaction, userId, changeNumber } = write;
+  const statements = prepareShiftStatements(transaction);
+  const stored = await statements.read(userId, incoming.id);
+  const merged = await deleteRepeatedIncome(write, mergeUpload(stored, incoming), stored);
 
+  const isOtherOpenShift = and(isNull(shifts.endAt), ne(shifts.id, incoming.id));
+  const [otherOpen] = isOpenShift(merged)
+    ? await readShifts(transaction, userId, isOtherOpenShift)
+    : [];
   // The closed shift comes first, as the unique index on open shifts requires.
-  for (const shift of resolveOpenShifts([otherOpen, saved])) {
-    const isUploaded = shift.id === incoming.id;
-    const changeNumber = isUploaded
-      ? write.changeNumber
-      : await takeChangeNumber(transaction, userId);
-    await writeShift({ ...write, changeNumber }, shift, isUploaded ? stored : otherOpen);
-    if (isUploaded) saved = shift;
+  const resolved = otherOpen ? resolveOpenShifts([otherOpen, merged]) : [merged];
+  for (const [index, shift] of resolved.entries()) {
+    const owner = { userId, changeCounter: changeNumber + index };
+    await statements.write(owner, shift, shift.id === incoming.id ? stored : otherOpen);
   }
-  return saved;
+  return resolved.find((shift) => shift.id === incoming.id) ?? merged;
+}
+
+function ignoreUniqueViolation(error: Error): false {
+  if (error.cause instanceof DatabaseError && error.cause.code === UNIQUE_VIOLATION) return false;
+  throw error;
+}
+
+/**
+ * Saves an upload in two statements and no transaction, which suffices for nearly every fare.
+ * A concurrent write by the same user moves the change counter, and a second open shift or a
+ * repeated income line violates a unique index. In those cases nothing is written, and
+ * `saveShift` takes over.
+ */
+export function createShiftUploader(
+  database: Database,
+): (owner: ShiftOwner, incoming: Shift) => Promise<Shift> {
+  const statements = prepareShiftStatements(database);
+  return async (owner, incoming) => {
+    const stored = await statements.read(owner.userId, incoming.id);
+    const merged = mergeUpload(stored, incoming);
+    const isWritten = await statements.write(owner, merged, stored).catch(ignoreUniqueViolation);
+    return isWritten
+      ? merged
+      : writeAsUser(database, owner.userId, (write) => saveShift(write, incoming));
+  };
 }

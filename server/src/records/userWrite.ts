@@ -7,12 +7,12 @@ import { ApiError } from '../http/errors';
 export interface UserWrite {
   transaction: Queryable;
   userId: string;
-  /** The number for the first record that this write changes. */
+  /** The user's change counter, already raised for this write. */
   changeNumber: number;
 }
 
 /** Raises the user's change counter, which locks the user's row until the transaction ends. */
-export async function takeChangeNumber(transaction: Queryable, userId: string): Promise<number> {
+async function takeChangeNumber(transaction: Queryable, userId: string): Promise<number> {
   const [user] = await transaction
     .update(users)
     .set({ changeCounter: sql`${users.changeCounter} + 1` })
