@@ -35,6 +35,11 @@ export async function openSession(phone: PhoneContext): Promise<Session> {
   const findAccount = (storeId: string): Account | undefined =>
     registry.list().find((account) => account.storeId === storeId);
 
+  /** For work that follows a server's answer. If it fails, the next such answer repeats it. */
+  function enqueueInBackground(task: () => Promise<void>): void {
+    enqueue(task).catch(() => undefined);
+  }
+
   async function closeDriver(): Promise<void> {
     const { driver } = readable.getState();
     setState(SIGNED_OUT);
@@ -62,9 +67,8 @@ export async function openSession(phone: PhoneContext): Promise<Session> {
         if (findAccount(storeId)?.status !== 'active') return { kind: 'unauthorized' };
         const token = registry.getToken(storeId);
         const reply = await createBackend(ports.http, token).send(request);
-        // If either write fails, the next request gets the same answer and repeats it.
-        if (reply.kind === 'unauthorized') void enqueue(() => expireToken(storeId, token));
-        if (reply.kind === 'accountDeleted') void enqueue(() => eraseStore(storeId));
+        if (reply.kind === 'unauthorized') enqueueInBackground(() => expireToken(storeId, token));
+        if (reply.kind === 'accountDeleted') enqueueInBackground(() => eraseStore(storeId));
         return reply;
       },
     };
@@ -115,7 +119,7 @@ export async function openSession(phone: PhoneContext): Promise<Session> {
   // Completes a sign-out made offline, and erases an account deleted from another phone.
   for (const { storeId } of registry.list().filter(({ status }) => status !== 'active')) {
     void revokeToken(storeId).then(({ isAccountDeleted }) => {
-      if (isAccountDeleted) void enqueue(() => eraseStore(storeId));
+      if (isAccountDeleted) enqueueInBackground(() => eraseStore(storeId));
     });
   }
 
