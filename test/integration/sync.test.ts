@@ -6,7 +6,7 @@ import { DAY_MS, formatIsoDate, HOUR_MS } from '@/core/time';
 
 import { generateNightShift } from '../../dev/sample/nightShift';
 import { createSeededRandom } from '../../dev/sample/random';
-import { openTestPhone, waitUntil } from '../support/phone';
+import { logFares, openTestPhone, waitUntil } from '../support/phone';
 import { buildVehicle, VEHICLE_DETAILS } from '../support/records';
 import { generateEmail, startTestServer } from '../support/server';
 
@@ -22,13 +22,6 @@ async function openSignedInPhone() {
   const newPhone = await openTestPhone(server);
   await newPhone.signIn(email);
   return newPhone;
-}
-
-async function logFares({ logbook }, count) {
-  const shiftId = await logbook.shifts.start();
-  for (let index = 0; index < count; index += 1)
-    await logbook.income.add(shiftId, { amountHkd: 29, method: 'cash' });
-  return shiftId;
 }
 
 async function syncInTurn(...phones) {

@@ -52,3 +52,11 @@ export async function waitUntil(isSatisfied, timeoutMs = 10_000) {
     await new Promise((resolve) => setTimeout(resolve, 10));
   }
 }
+
+/** Logs fares to the open shift, starting one if needed, and returns its id. */
+export async function logFares({ logbook }, count) {
+  const shiftId = await logbook.shifts.start();
+  for (let index = 0; index < count; index += 1)
+    await logbook.income.add(shiftId, { amountHkd: 29, method: 'cash' });
+  return shiftId;
+}

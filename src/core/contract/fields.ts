@@ -16,8 +16,8 @@ export const idSchema = z.guid().toLowerCase();
 
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .regex(/^(19|20|21)/)
-  .transform((text) => (text.length === CANONICAL_INSTANT_LENGTH ? text : toInstant(text)));
+  .transform((text) => (text.length === CANONICAL_INSTANT_LENGTH ? text : toInstant(text)))
+  .refine((instant) => instant >= '1970' && instant < '2200', 'Expected a year from 1970 to 2199');
 
 export const amountSchema = z
   .number()

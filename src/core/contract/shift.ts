@@ -21,8 +21,22 @@ const lineFields = { id: idSchema, amountHkd: amountSchema, at: instantSchema, .
 const incomeLineSchema = z.object({ ...lineFields, method: z.enum(INCOME_METHODS) });
 const expenseLineSchema = z.object({ ...lineFields, kind: z.enum(EXPENSE_KINDS) });
 
-function hasUniqueIds(lines: { id: string }[]): boolean {
-  return new Set(lines.map((line) => line.id)).size === lines.length;
+function createLinesSchema<Line extends { id: string }>(
+  lineSchema: z.ZodType<Line>,
+): z.ZodDefault<z.ZodType<Line[]>> {
+  return (
+    z
+      .array(z.unknown())
+      // Checked before the lines are, so that a huge list is refused quickly. It leaves room for a
+      // phone's own lines on top of a full shift from the server.
+      .max(2 * MAX_LINES_PER_SHIFT)
+      .pipe(z.array(lineSchema))
+      .refine(
+        (lines) => new Set(lines.map((line) => line.id)).size === lines.length,
+        'Duplicate id',
+      )
+      .default([])
+  );
 }
 
 export const shiftSchema = z
@@ -36,8 +50,8 @@ export const shiftSchema = z
     /** The stamp of `endAt` alone, so that a stale edit of another field cannot undo a Stop. */
     endUpdatedAt: instantSchema.nullish(),
     ...stampFields,
-    incomeLines: z.array(incomeLineSchema).refine(hasUniqueIds, 'Duplicate id').default([]),
-    expenseLines: z.array(expenseLineSchema).refine(hasUniqueIds, 'Duplicate id').default([]),
+    incomeLines: createLinesSchema(incomeLineSchema),
+    expenseLines: createLinesSchema(expenseLineSchema),
   })
   .refine((shift) => shift.endAt === null || shift.endAt > shift.startAt, {
     path: ['endAt'],
