@@ -1,4 +1,6 @@
 import { buildApi } from './api';
+import { createAppleClient } from './apple/client';
+import { readAppleSettings } from './apple/settings';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { startListener } from './http/listen';
@@ -8,11 +10,13 @@ import { apiSettingsSchema, readSettings } from './settings';
 
 void runProcess(async (logger) => {
   const settings = readSettings(apiSettingsSchema, process.env);
+  const appleSettings = readAppleSettings(process.env);
   const database = connectDatabase(settings.DATABASE_URL, logger);
   await migrateDatabase(database);
   const api = buildApi({
     database,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    apple: appleSettings && createAppleClient(appleSettings, Date.now),
     logger,
     now: Date.now,
     authSecret: settings.AUTH_SECRET,

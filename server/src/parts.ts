@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import type { AppleClient } from './apple/client';
 import type { Database } from './database/connection';
 import type { Mailer } from './mail/mailer';
 
@@ -7,6 +8,8 @@ import type { Mailer } from './mail/mailer';
 export interface ApiParts {
   database: Database;
   mailer: Mailer;
+  /** Null where Sign in with Apple is not set up. */
+  apple: AppleClient | null;
   logger: Logger;
   now(): number;
   /** The HMAC key for sign-in codes and rate-limit subjects. */

@@ -25,7 +25,7 @@ const SENDS_PER_ADDRESS: RateLimit = { name: 'code-sends', maxCount: 6, windowMs
 const SENDS_PER_IP: RateLimit = { name: 'code-sends-ip', maxCount: 600, windowMs: HOUR_MS };
 const SENDS_OVERALL: RateLimit = { name: 'code-sends-all', maxCount: 20_000, windowMs: HOUR_MS };
 
-function computeHmac(authSecret: string, text: string): string {
+export function computeHmac(authSecret: string, text: string): string {
   return createHmac('sha256', authSecret).update(text).digest('hex');
 }
 

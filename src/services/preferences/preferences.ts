@@ -13,6 +13,8 @@ const preferencesSchema = z.object({
   theme: z.enum(THEME_CHOICES).nullable().default(null),
   textScale: z.literal(TEXT_SCALES).default(1),
   methodKeys: z.array(z.enum(INCOME_METHODS)).length(4).nullable().default(null),
+  /** The language in which saved amounts are spoken. Null keeps the phone silent. */
+  speechLocale: z.enum(LOCALES).nullable().default(null),
 });
 
 export type Preferences = z.output<typeof preferencesSchema>;

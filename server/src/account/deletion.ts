@@ -1,0 +1,36 @@
+import { eq, like, or } from 'drizzle-orm';
+
+import { listRefreshTokens } from '../apple/identities';
+import { computeHmac } from '../auth/codes';
+import { signInCodes, users } from '../auth/tables';
+import { rateCounters } from '../limits/tables';
+import type { ApiParts } from '../parts';
+
+/**
+ * Deletes the user's row, from which foreign keys cascade, and the rows that have no foreign key:
+ * the sign-in code and rate counters, keyed by the user id or the address's HMAC.
+ */
+export async function deleteAccount(parts: ApiParts, userId: string): Promise<void> {
+  const { database, apple, authSecret, logger } = parts;
+  const refreshTokens = await listRefreshTokens(database, userId);
+
+  await database.transaction(async (transaction) => {
+    const [user] = await transaction
+      .delete(users)
+      .where(eq(users.id, userId))
+      .returning({ email: users.email });
+    if (!user) return;
+    const addressHash = computeHmac(authSecret, user.email);
+    await transaction.delete(signInCodes).where(eq(signInCodes.addressHash, addressHash));
+    await transaction
+      .delete(rateCounters)
+      .where(or(like(rateCounters.key, `%:${userId}`), like(rateCounters.key, `%:${addressHash}`)));
+  });
+
+  // After the commit, so that a failure at Apple cannot block the deletion.
+  for (const refreshToken of refreshTokens) {
+    await apple
+      ?.revokeRefreshToken(refreshToken)
+      .catch((error: unknown) => logger.warn({ error }, 'apple token revocation failed'));
+  }
+}
