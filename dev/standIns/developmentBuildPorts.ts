@@ -1,8 +1,9 @@
 import { createDevicePorts } from '@/device';
 import type { DevicePorts } from '@/services/ports';
 
+import { createDevBilling } from './account/billing';
 import { apiUrl } from './addresses';
 
 export function createDevelopmentBuildPorts(): DevicePorts {
-  return createDevicePorts(apiUrl);
+  return { ...createDevicePorts(apiUrl), billing: createDevBilling() };
 }

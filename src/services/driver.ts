@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createClosableStorage } from '@/db/closableStorage';
 import type { KeyValueStorage } from '@/db/keyValueStorage';
 import { openRecordStore, type RecordStore } from '@/db/recordStore';
 import { openLogbook, type Logbook } from '@/repositories/logbook';
@@ -44,7 +45,7 @@ export async function openDriver(
   backend: Backend,
 ): Promise<Driver> {
   const { clock, uuid } = phone.ports;
-  const accountStorage = openAccountStorage(phone.ports, storeId);
+  const accountStorage = createClosableStorage(openAccountStorage(phone.ports, storeId));
   const records = await openRecordStore(accountStorage, clock.now);
   const logbook = openLogbook({ records, now: clock.now, uuid });
   const context: DriverContext = { ...phone, storeId, accountStorage, records, logbook, backend };
@@ -79,6 +80,7 @@ export async function openDriver(
       // One feature's failure must not keep the others running for a signed-out driver.
       await Promise.allSettled(Object.values(features).map((feature) => feature.close()));
       await records.close();
+      await accountStorage.close();
     },
   };
 }

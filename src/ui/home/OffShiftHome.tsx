@@ -8,6 +8,7 @@ import { Page } from '@/ui/components/Page';
 import { UploadIndicator } from '@/ui/sync/UploadIndicator';
 import { WalletButton } from '@/ui/wallet/WalletButton';
 
+import { ShortcutTiles } from './ShortcutTiles';
 import { StartCard } from './StartCard';
 import { TodayCard } from './TodayCard';
 
@@ -20,6 +21,7 @@ export function OffShiftHome(): ReactElement {
       <UploadIndicator />
       <TodayCard now={now} />
       <NextBookingCard />
+      <ShortcutTiles />
       <AdBanner />
     </Page>
   );
