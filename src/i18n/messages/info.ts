@@ -1,3 +1,1 @@
-import { defineMessages } from '../defineMessages';
-
-export const info = defineMessages({ en: {}, zh: {} });
+export * from './info/flights';
