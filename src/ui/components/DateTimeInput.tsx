@@ -16,6 +16,8 @@ import { Typography } from './Typography';
 
 interface DateTimeInputProps extends FieldProps {
   value: Instant;
+  /** Shows the date alone, with its year. */
+  isDateOnly?: boolean;
   /** `changedPart` tells which picker was used. The other part is as it was in `value`. */
   onChange(instant: Instant, changedPart: 'date' | 'time'): void;
 }
@@ -23,18 +25,19 @@ interface DateTimeInputProps extends FieldProps {
 export function DateTimeInput({
   value,
   onChange,
+  isDateOnly,
   ...fieldProps
 }: DateTimeInputProps): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = usePorts();
-  const { locale, formatDay } = useFormats();
+  const { locale, formatDay, formatDate } = useFormats();
   const { scheme } = useLook();
   const palette = usePalette();
   const parts = [
     {
       mode: 'date',
       icon: Calendar,
-      text: formatDay(value),
+      text: isDateOnly ? formatDate(value) : formatDay(value),
       toValue: (date: string) => combineDateAndTime(date, formatClockTime(value)),
     },
     {
@@ -49,26 +52,28 @@ export function DateTimeInput({
   return (
     <Field {...fieldProps}>
       <Inline wrap style={styles.parts}>
-        {parts.map(({ mode, icon, text, toValue }) => (
-          <View key={mode} style={styles.part}>
-            <DateTimePicker
-              mode={mode}
-              value={value}
-              label={`${t(`common.${mode}Of`, { label: fieldProps.label })}, ${text}`}
-              doneLabel={t('common.done')}
-              locale={locale}
-              colors={{ scheme, ...palette }}
-              onPick={(picked) => onChange(toValue(picked), mode)}
-            >
-              <Inline style={[styles.face, { backgroundColor: palette.card, borderColor }]}>
-                <Glyph icon={icon} color="quiet" size={20} />
-                <Typography variant="strong" maxScale={1.6}>
-                  {text}
-                </Typography>
-              </Inline>
-            </DateTimePicker>
-          </View>
-        ))}
+        {parts
+          .filter(({ mode }) => mode === 'date' || !isDateOnly)
+          .map(({ mode, icon, text, toValue }) => (
+            <View key={mode} style={styles.part}>
+              <DateTimePicker
+                mode={mode}
+                value={value}
+                label={`${t(`common.${mode}Of`, { label: fieldProps.label })}, ${text}`}
+                doneLabel={t('common.done')}
+                locale={locale}
+                colors={{ scheme, ...palette }}
+                onPick={(picked) => onChange(toValue(picked), mode)}
+              >
+                <Inline style={[styles.face, { backgroundColor: palette.card, borderColor }]}>
+                  <Glyph icon={icon} color="quiet" size={20} />
+                  <Typography variant="strong" maxScale={1.6}>
+                    {text}
+                  </Typography>
+                </Inline>
+              </DateTimePicker>
+            </View>
+          ))}
       </Inline>
     </Field>
   );
