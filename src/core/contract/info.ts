@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { tunnelSchema } from '../tunnels/tunnel';
 import { bilingualSchema } from './bilingual';
 import { allowNull, createTextSchema, instantSchema } from './fields';
 import { TAXI_TYPES } from './vehicle';
@@ -108,6 +109,12 @@ const standSchema = baseSchema.extend({
   hours: hoursSchema,
 });
 
+const tollSchema = baseSchema.extend({
+  kind: z.literal('tunnel'),
+  type: z.literal('toll'),
+  definition: tunnelSchema,
+});
+
 /** `title` is the destination or route. */
 const journeySchema = baseSchema.extend({
   kind: z.literal('tunnel'),
@@ -116,6 +123,8 @@ const journeySchema = baseSchema.extend({
   origin: bilingualSchema,
   /** `CH`, `EH` and `WH` are the three harbour crossings. */
   destinationCode: labelSchema,
+  /** The `definition.id` of the tunnel that the route takes. */
+  tunnelId: allowNull(labelSchema),
   /** `minutes` is a number only where the status is `timed`. */
   status: z.enum(['timed', 'congested', 'closed', 'unavailable', 'unknown']),
   minutes: allowNull(z.int().min(0)),
@@ -183,7 +192,7 @@ export const infoItemSchema = z.discriminatedUnion('kind', [
   flightSchema,
   toiletSchema,
   standSchema,
-  z.discriminatedUnion('type', [journeySchema]),
+  z.discriminatedUnion('type', [tollSchema, journeySchema]),
   lpgSchema,
   z.discriminatedUnion('type', [crossingSchema, queueSchema]),
   eventSchema,
