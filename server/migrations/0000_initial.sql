@@ -78,6 +78,7 @@ CREATE TABLE "bookings" (
 	"price_hkd" numeric(10, 1),
 	"price_mode" text,
 	"flight_no" text,
+	"flight_arrival_at" timestamp (3) with time zone,
 	"note" text,
 	"reminder_min" smallint,
 	"status" text,

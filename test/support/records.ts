@@ -69,6 +69,7 @@ export const buildBooking = (fields = {}) => ({
   priceHkd: 350,
   priceMode: 'fixed',
   flightNo: null,
+  flightArrivalAt: null,
   note: null,
   reminderMin: 30,
   status: 'upcoming',

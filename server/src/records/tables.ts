@@ -131,6 +131,7 @@ export const bookings = pgTable(
     priceHkd: amount(),
     priceMode: text({ enum: PRICE_MODES }),
     flightNo: text(),
+    flightArrivalAt: instant(),
     note: text(),
     reminderMin: smallint(),
     status: text({ enum: BOOKING_STATUSES }),

@@ -27,6 +27,8 @@ export const bookingDetailsSchema = z.object({
   priceHkd: allowNull(amountSchema),
   priceMode: z.enum(PRICE_MODES).default('none'),
   flightNo: allowNull(createTextSchema(12)),
+  /** The arrival that `pickupAt` allows for. Null means the scheduled one. */
+  flightArrivalAt: allowNull(instantSchema),
   note: allowNull(createTextSchema(MAX_BOOKING_NOTE_LENGTH)),
   reminderMin: z.literal(REMINDER_MINUTES),
 });

@@ -18,6 +18,8 @@ interface DateTimeInputProps extends FieldProps {
   value: Instant;
   /** Shows the date alone, with its year. */
   isDateOnly?: boolean;
+  /** Shows no time yet. `value` still positions the picker. */
+  isTimeUnset?: boolean;
   /** `changedPart` tells which picker was used. The other part is as it was in `value`. */
   onChange(instant: Instant, changedPart: 'date' | 'time'): void;
 }
@@ -26,6 +28,7 @@ export function DateTimeInput({
   value,
   onChange,
   isDateOnly,
+  isTimeUnset,
   ...fieldProps
 }: DateTimeInputProps): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +46,7 @@ export function DateTimeInput({
     {
       mode: 'time',
       icon: Clock,
-      text: formatClockTime(value),
+      text: isTimeUnset ? '--:--' : formatClockTime(value),
       toValue: (time: string) => combineDateAndTime(formatIsoDate(value), time),
     },
   ] as const;
