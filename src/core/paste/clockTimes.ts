@@ -1,0 +1,153 @@
+import type { DayPeriod } from './dayPeriods';
+import { parseNumeral, SMALL_NUMBER } from './numerals';
+import { fragment, pattern } from './patterns';
+import { ANY_MASK, MASKS, type Scanner, type Token } from './scanner';
+
+export interface ClockMention {
+  token: Token;
+  hour: number;
+  /** Null where the words give no exact minute, as in 三點幾. */
+  minute: number | null;
+  meridiem: DayPeriod | null;
+  /** `digital` is 10:30 or 7.15, which may be on either clock. `spoken` is 七點. */
+  notation: '24-hour' | 'digital' | 'spoken';
+  isDoubtful: boolean;
+}
+
+const START = fragment`(?<![\d$+]|\d[:.,])`;
+const MERIDIEM = fragment` ?(?<meridiem>[ap])\.?m(?![a-z])\.?`;
+const RANGE_SIGN = fragment` ?(?:[-~至到]|to|till|until) ?`;
+const HOUR_NAMES = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+/** Words that start with a numeral: 八點九龍站 is 8:00 at Kowloon Station, not 8:45. */
+const NUMERAL_WORD = fragment`
+  九[龍肚華]|八鄉|十八鄉|七姊妹|六國|五[桂旗]|四季|三[聖家門]|一[口田齊起定共]|半島|半山(?!頂)|
+  .[百千號折舊架部台輛]|.個(?!字)`;
+const SPOKEN_MINUTE = fragment`
+  (?<vague>幾|多|零(?![一二三四五六七八九\d])|[差欠])|
+  [搭踏]?(?!${NUMERAL_WORD})(?:
+    (?<half>半)|[正整]|(?<quarters>[一三])刻|
+    (?<zero>零)?(?<minute>${SMALL_NUMBER})(?!\d)(?<unit> ?分|個字)?
+  )|
+   (?: (?<spacedMinute>[0-5]\d)(?: ?分|(?= |$)))`;
+
+const SPOKEN = pattern`
+  ${START}(?!(?<=[早晚快慢遲晏多少平有])一點)(?:(?<rangeStart>${SMALL_NUMBER})[-~至到])?
+  (?<hour>${SMALL_NUMBER}) ?(?:點|時(?![代間]))${SPOKEN_MINUTE}?鐘?`;
+const DIGITAL = pattern`
+  (?:\b(?<leadingMeridiem>[ap])m ?)?${START}(?<hour>\d{1,2})(?<separator> ?: ?|[.;h])
+  (?<minute>\d\d)(?::\d\d)?(?![\d蚊折])(?:${MERIDIEM}| ?hrs?\b|分)?`;
+const HOUR_ONLY = pattern`
+  ${START}(?:(?<rangeStart>\d{1,2})${RANGE_SIGN})?
+  (?<vague>(?:half|quarter|ten|five|twenty) (?:past |to )?)?
+  (?<hour>\d{1,2}|\b(?:${HOUR_NAMES.join('|')}))(?: (?<minute>[0-5]\d))?
+  (?:${MERIDIEM}| ?o'?clock|(?<=\bat \w{1,6})(?=$|[, ]{1,2}(?:from|at|to|please|pls)\b|[,.?])|
+    (?= ?${MASKS.date})(?<=(?:^|\bat |${MASKS.date} )\w{1,6}))`;
+const COMPACT = pattern`
+  ${START}(?<![a-z])(?<hour>[0-2]?\d)(?<minute>[0-5]\d)(?![\d蚊號年]|元(?!朗)| ?(?:hkd|dollars))
+  (?:${MERIDIEM}|(?<suffix> ?(?:hrs?|h)\b|時(?!代)))?`;
+
+const RANGE_GAP = pattern`^${RANGE_SIGN}$`;
+const CLOCK_CUE_BEFORE = pattern`
+  (?:^|[${MASKS.date}${MASKS.flight}]|\b(?:at|eta|etd)|@|時間)[ ,|)/]{0,3}$`;
+const CLOCK_CUE_AFTER = pattern`^ ?(?:${MASKS.date}|到|出發|上車|接|落[機地]|起飛|降落|抵)`;
+const STREET_AFTER = pattern`^ (?:[a-z']+ ){1,3}(?:road|rd|street|st)\b`;
+const DATE_BEFORE = pattern`${MASKS.date} ?$`;
+const UNREAD_NUMERAL_BEFORE = pattern`[一二兩三四五六七八九十]$`;
+const WORD_END = pattern`^(?:$|[ -~。]|${ANY_MASK}|[喺由從在去到接左嚟])`;
+
+function parseHour(text: string): number {
+  return HOUR_NAMES.indexOf(text.toLowerCase()) + 1 || parseNumeral(text);
+}
+
+function createMention(token: Token, notation: ClockMention['notation']): ClockMention | null {
+  const { rangeStart, hour: lastHour = '', minute, vague } = token.groups;
+  const hourText = rangeStart ?? lastHour;
+  const hour = parseHour(hourText);
+  if (hour > 24) return null;
+  const letter = (token.groups.meridiem ?? token.groups.leadingMeridiem)?.toLowerCase();
+  const hasMeridiem = letter !== undefined && hour % 12 <= parseHour(lastHour) % 12;
+  return {
+    token,
+    hour,
+    minute: vague || Number(minute) > 59 ? null : Number(minute ?? 0),
+    meridiem: hasMeridiem ? (letter === 'a' ? 'am' : 'pm') : null,
+    notation: hour > 12 || /^[0零]/.test(hourText) ? '24-hour' : notation,
+    isDoubtful: rangeStart !== undefined,
+  };
+}
+
+/** Cantonese counts minutes by the numeral that the long hand points at: 三點三 is 3:15. */
+function parseSpokenMinute({ groups, source, before }: Token): number | null {
+  const { vague, half, quarters, zero, minute, spacedMinute, unit } = groups;
+  if (vague || UNREAD_NUMERAL_BEFORE.test(before)) return null;
+  if (half) return 30;
+  if (quarters) return parseNumeral(quarters) * 15;
+  if (!minute) return Number(spacedMinute ?? 0);
+
+  const value = parseNumeral(minute);
+  const isLiteral = Boolean(zero ?? unit) || value > 11 || /^\d\d$/.test(minute);
+  const minutes = /[搭踏字]/.test(source) || !isLiteral ? value * 5 : value;
+  return minutes < 60 ? minutes : null;
+}
+
+function parseSpoken(token: Token): ClockMention | null {
+  const mention = createMention(token, 'spoken');
+  if (!mention) return null;
+  const { minute = '', unit } = token.groups;
+  const mayStartWord = /^\D$/.test(minute) && !WORD_END.test(token.after);
+  const isUnclear = !unit && (mayStartWord || /^(?:1[01]|十一?)$/.test(minute));
+  return {
+    ...mention,
+    minute: parseSpokenMinute(token),
+    isDoubtful: mention.isDoubtful || isUnclear,
+  };
+}
+
+function hasClockCue({ groups, label, before, after }: Token): boolean {
+  if (groups.meridiem ?? groups.suffix) return true;
+  if (label) return /time|date|flight/i.test(label) || groups.hour?.startsWith('0') === true;
+  return CLOCK_CUE_BEFORE.test(before) || CLOCK_CUE_AFTER.test(after);
+}
+
+function parseDigital(token: Token): ClockMention | null {
+  const isDecimal = token.groups.separator === '.' && !hasClockCue(token);
+  return isDecimal ? null : createMention(token, 'digital');
+}
+
+/** 0630 is always a time. 1200 may be a price and 630 a street number, so they need a cue. */
+function parseCompact(token: Token): ClockMention | null {
+  const { hour = '', meridiem } = token.groups;
+  if (hour.length === 1) {
+    const isTime = meridiem ?? (DATE_BEFORE.test(token.before) && !STREET_AFTER.test(token.after));
+    return isTime ? createMention(token, 'digital') : null;
+  }
+  return hour.startsWith('0') || hasClockCue(token) ? createMention(token, '24-hour') : null;
+}
+
+/** Reduces `14:00-18:00` to its start. */
+function mergeRanges(scanner: Scanner, mentions: ClockMention[]): ClockMention[] {
+  const merged: ClockMention[] = [];
+  for (const mention of mentions) {
+    const previous = merged[merged.length - 1];
+    const gap = { start: previous?.token.end ?? 0, end: mention.token.start };
+    if (previous && RANGE_GAP.test(scanner.getSource(gap))) {
+      previous.isDoubtful = true;
+      if (previous.hour % 12 <= mention.hour % 12) previous.meridiem ??= mention.meridiem;
+      scanner.maskSpans([gap]);
+    } else {
+      merged.push(mention);
+    }
+  }
+  return merged;
+}
+
+export function readClockTimes(scanner: Scanner): ClockMention[] {
+  const mentions = [
+    ...scanner.consume(DIGITAL, parseDigital),
+    ...scanner.consume(SPOKEN, parseSpoken),
+    ...scanner.consume(HOUR_ONLY, (token) => createMention(token, 'spoken')),
+    ...scanner.consume(COMPACT, parseCompact),
+  ].sort((left, right) => left.token.start - right.token.start);
+  return mergeRanges(scanner, mentions);
+}
