@@ -1,3 +1,11 @@
 import type { Command } from 'commander';
 
-export function registerAccountCommands(program: Command): void {}
+import { registerBannerCommands } from './bannerCommands';
+import { registerFeedbackCommands } from './feedbackCommands';
+import { registerSubscriptionCommands } from './subscriptionCommands';
+
+export function registerAccountCommands(program: Command): void {
+  registerBannerCommands(program);
+  registerSubscriptionCommands(program);
+  registerFeedbackCommands(program);
+}
