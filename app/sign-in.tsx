@@ -7,6 +7,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppServices } from '@/hooks/useServices';
 import { Notice } from '@/ui/components/Notice';
 import { Page } from '@/ui/components/Page';
+import { AppleSignIn } from '@/ui/signIn/AppleSignIn';
 import { CodeStep } from '@/ui/signIn/CodeStep';
 import { EmailStep } from '@/ui/signIn/EmailStep';
 import { SignInHeader } from '@/ui/signIn/SignInHeader';
@@ -42,7 +43,10 @@ export default function SignInRoute(): ReactElement {
       {isCodeSent ? (
         <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
       ) : (
-        <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
+        <>
+          <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
+          <AppleSignIn />
+        </>
       )}
     </Page>
   );

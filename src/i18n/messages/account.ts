@@ -1,3 +1,4 @@
-import { defineMessages } from '../defineMessages';
-
-export const account = defineMessages({ en: {}, zh: {} });
+export * from './deletion';
+export * from './feedback';
+export * from './privacy';
+export * from './subscription';

@@ -23,6 +23,11 @@ export const signIn = defineMessages({
     tooManyFailures: 'Too many wrong codes. Try again tomorrow.',
     mailFailed: 'The e-mail could not be sent. Check the address and try again.',
     serverError: 'Sign-in is not working just now. Try again in a moment.',
+    or: 'or',
+    apple: 'Sign in with Apple',
+    appleFailed: 'Sign in with Apple did not work. Try again, or use your e-mail address.',
+    appleEmailUnverified:
+      'Apple gave no verified e-mail address for you. Sign in by e-mail instead.',
   },
   zh: {
     tagline: '香港司機的開工記數、車費和預約助手。',
@@ -46,5 +51,9 @@ export const signIn = defineMessages({
     tooManyFailures: '輸入錯誤的次數太多，請明天再試。',
     mailFailed: '未能發出電郵，請檢查地址後再試。',
     serverError: '暫時未能登入，請稍後再試。',
+    or: '或',
+    apple: '使用 Apple 登入',
+    appleFailed: '未能使用 Apple 登入。請再試一次，或改用電郵地址。',
+    appleEmailUnverified: 'Apple 沒有提供已驗證的電郵地址，請改用電郵登入。',
   },
 });

@@ -1,20 +1,23 @@
 import { NO_SUBSCRIPTION, subscriptionStatusSchema } from '@/core/contract/account';
 
 import type { DriverContext } from '../context';
-import type { PurchaseResult } from './ports';
 import { sendOrThrow } from './sendOrThrow';
 import { openStatusSource, type StatusSource } from './statusSource';
 
-export type PurchaseOutcome = PurchaseResult['outcome'] | 'purchaseFailed';
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'restoreFailed';
+export type StoreProblem =
+  'cancelled' | 'pending' | 'purchaseFailed' | 'nothingToRestore' | 'restoreFailed';
 
 export interface Subscription {
   /** What the phone's store says. */
   storeSource: StatusSource;
   /** What the operator has granted on the server. */
   grantSource: StatusSource;
-  purchasePlan(productId: string): Promise<PurchaseOutcome>;
-  restorePurchase(): Promise<RestoreOutcome>;
+  /** Checks both sources. Never rejects. */
+  checkNow(): Promise<void>;
+  /** Resolves to null once the subscription is active. */
+  purchasePlan(productId: string): Promise<StoreProblem | null>;
+  /** Resolves to null once the subscription is active. */
+  restorePurchase(): Promise<StoreProblem | null>;
   close(): void;
 }
 
@@ -38,16 +41,20 @@ export async function openSubscription(context: DriverContext): Promise<Subscrip
   return {
     storeSource,
     grantSource,
+    async checkNow() {
+      await Promise.all([storeSource.checkNow(), grantSource.checkNow()]);
+    },
     async purchasePlan(productId) {
       const result = await billing?.purchase(productId).catch(() => undefined);
-      if (result?.outcome === 'purchased') await storeSource.recordStatus(result.status);
-      return result?.outcome ?? 'purchaseFailed';
+      if (result?.outcome !== 'purchased') return result?.outcome ?? 'purchaseFailed';
+      await storeSource.recordStatus(result.status);
+      return null;
     },
     async restorePurchase() {
       const status = await billing?.restore().catch(() => undefined);
       if (!status) return 'restoreFailed';
       await storeSource.recordStatus(status);
-      return status.active ? 'restored' : 'nothingToRestore';
+      return status.active ? null : 'nothingToRestore';
     },
     close() {
       storeSource.close();

@@ -5,17 +5,20 @@ import { useStore } from 'zustand';
 import { THEME_CHOICES } from '@/core/contract/profile';
 import { useAppServices } from '@/hooks/useServices';
 import { TEXT_SCALES } from '@/services/preferences/preferences';
+import { Card } from '@/ui/components/Card';
 import { OptionGroup } from '@/ui/components/OptionGroup';
 import { useSaveErrorPrompt } from '@/ui/interaction/useAction';
 
 import { LanguageChoice } from './LanguageChoice';
+import { usePreference } from './usePreference';
 
 export function AppearanceSettings(): ReactElement {
   const { t } = useTranslation();
-  const { appearance, preferences } = useAppServices();
+  const { appearance } = useAppServices();
+  const [textScale, setTextScale] = usePreference('textScale');
   const showSaveError = useSaveErrorPrompt();
   return (
-    <>
+    <Card>
       <LanguageChoice />
       <OptionGroup
         label={t('settings.theme')}
@@ -28,11 +31,9 @@ export function AppearanceSettings(): ReactElement {
         label={t('settings.textSize')}
         options={TEXT_SCALES}
         getLabel={(scale) => `${scale * 100}%`}
-        value={useStore(preferences, (state) => state.textScale)}
-        onChange={(textScale) =>
-          preferences.update((current) => ({ ...current, textScale })).catch(showSaveError)
-        }
+        value={textScale}
+        onChange={setTextScale}
       />
-    </>
+    </Card>
   );
 }

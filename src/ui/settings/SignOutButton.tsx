@@ -10,15 +10,15 @@ import { useAction } from '@/ui/interaction/useAction';
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { session } = useAppServices();
-  const { records } = useDriver();
+  const { records, account } = useDriver();
   const { ask, confirm } = usePrompts();
 
   async function confirmErasingUnsent(): Promise<boolean> {
     await records.loadHistory();
-    const count = records.getState().unsentEntries.length;
+    const count = records.getState().unsentEntries.length + account.feedback.getState().length;
     if (count === 0) return true;
     return confirm({
-      title: t('settings.eraseUnsentTitle', { count }),
+      title: t('upload.unsent', { count }),
       message: t('settings.eraseUnsentMessage'),
       label: t('settings.eraseUnsentConfirm'),
       variant: 'danger',

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { IncomeLine } from '@/core/contract/shift';
 import { formatHkd } from '@/core/money';
 import { useFormats } from '@/hooks/useFormats';
-import { useDriver, usePorts } from '@/hooks/useServices';
+import { useAppServices, useDriver } from '@/hooks/useServices';
 import type { LineDetails } from '@/repositories/lines';
+import { announceSavedLine } from '@/services/account/spokenLines';
 import { usePrompts } from '@/ui/components/Prompt';
 
 /** Resolves to false if the driver cancelled, and rejects if the write failed. */
@@ -14,7 +15,7 @@ type LogFare = (fare: LineDetails<IncomeLine>, lineId?: string) => Promise<boole
 export function useLogFare(): LogFare {
   const { t } = useTranslation();
   const { formatDay } = useFormats();
-  const { haptics } = usePorts();
+  const services = useAppServices();
   const { records, logbook } = useDriver();
   const { ask } = usePrompts();
 
@@ -38,7 +39,8 @@ export function useLogFare(): LogFare {
     const shiftId = await chooseShiftId(fare.amountHkd);
     if (shiftId === null) return false;
     await logbook.income.add(shiftId, fare, lineId);
-    haptics.signalSuccess();
+    services.ports.haptics.signalSuccess();
+    announceSavedLine(services, fare);
     return true;
   };
 }

@@ -1,0 +1,46 @@
+import { defineMessages } from '../defineMessages';
+
+export const feedback = defineMessages({
+  en: {
+    title: 'Feedback',
+    summary: 'Report a bug or wrong data, or share an idea',
+    queued_one: '{{count}} message is waiting to be sent',
+    queued_other: '{{count}} messages are waiting to be sent',
+    category: 'What is it about?',
+    categories: { bug: 'Bug', idea: 'Idea', data: 'Wrong data' },
+    text: 'Your message',
+    placeholders: {
+      bug: 'What did you tap, and what happened?',
+      idea: 'What would make your shift easier?',
+      data: 'Which toll, price or place is wrong, and what is right?',
+    },
+    length: '{{length}} of {{max}} characters',
+    excess_one: 'Too long. Remove {{count}} character.',
+    excess_other: 'Too long. Remove {{count}} characters.',
+    sentWith: 'It is sent with your e-mail address, so that we can reply, and the app’s version.',
+    send: 'Send',
+    thanks: 'Thank you',
+    sent: 'We have your message.',
+    saved: 'Your message is saved. It goes out by itself as soon as there is a connection.',
+  },
+  zh: {
+    title: '意見回饋',
+    summary: '報告故障、資料有誤，或提出建議',
+    queued_other: '有 {{count}} 則意見等候發送',
+    category: '關於甚麼？',
+    categories: { bug: '程式故障', idea: '建議', data: '資料有誤' },
+    text: '你的意見',
+    placeholders: {
+      bug: '你按了甚麼？之後出現甚麼情況？',
+      idea: '有甚麼可以令你開工更方便？',
+      data: '哪個收費、價錢或地點有誤？正確的是甚麼？',
+    },
+    length: '已輸入 {{length}} 字，上限 {{max}} 字',
+    excess_other: '內容太長，請刪減 {{count}} 字。',
+    sentWith: '意見會連同程式版本及你的電郵地址一併發送，方便我們回覆。',
+    send: '發送',
+    thanks: '多謝你的意見',
+    sent: '我們已經收到。',
+    saved: '意見已儲存，一有網絡便會自動發送。',
+  },
+});
