@@ -41,8 +41,8 @@ export function isRecordKey(key: string): boolean {
   return /^(profile|vehicle|shift|booking):/.test(key);
 }
 
-/** Shifts that started within this span are loaded before the first screen shows. */
-export const LAUNCH_WINDOW_MS = 15 * DAY_MS;
+/** Shifts that started within this span, which covers this month and the last, load at launch. */
+export const LAUNCH_WINDOW_MS = 63 * DAY_MS;
 
 export function isNeededAtLaunch(entry: Entry, now: number): boolean {
   switch (entry.kind) {

@@ -86,7 +86,7 @@ test('marking a vehicle as default unmarks the other', async () => {
 
 test('launch reads recent shifts only, and loadHistory the rest', async () => {
   await logbook.shifts.stop(await logbook.shifts.start());
-  clock.advance(30 * 24 * HOUR_MS);
+  clock.advance(90 * 24 * HOUR_MS);
   await logbook.shifts.start();
 
   const reopened = await openRecordStore(storage, clock.now);
