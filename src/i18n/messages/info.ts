@@ -1,1 +1,2 @@
+export * from './info/alerts';
 export * from './info/flights';

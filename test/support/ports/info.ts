@@ -1,3 +1,5 @@
+import { createFakePush } from '../../../dev/standIns/info/fakePush';
+
 export function createTestInfoPorts() {
-  return {};
+  return { push: createFakePush(), PlaceMap: null };
 }
