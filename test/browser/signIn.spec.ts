@@ -69,7 +69,7 @@ test('signing out with removal counts what is not uploaded', async ({ phone, acc
   await phone.setOffline(true);
   await phone.tapButton('Start');
   await phone.tapTab('More');
-  await phone.tapButton('Settings');
+  await phone.tapButton(/^Settings/);
   await phone.tapButton('Sign out');
   await phone.tapDialogButton('Sign out and remove records');
   await expect(phone.page.getByRole('heading', { name: '1 record is not uploaded' })).toBeVisible();

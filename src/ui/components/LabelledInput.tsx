@@ -8,6 +8,8 @@ import { Field, type FieldProps } from './Field';
 import { Inline } from './Inline';
 import { Typography, useFontStyle } from './Typography';
 
+const ROW_HEIGHT = 24;
+
 export interface LabelledInputProps
   extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
   value: string;
@@ -68,7 +70,10 @@ export function LabelledInput(props: LabelledInputProps): ReactElement {
             styles.input,
             font,
             { color: palette.ink },
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: (inputProps.rows ?? 4) * ROW_HEIGHT },
+            ],
           ]}
         />
         {suffix ? (
@@ -96,6 +101,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 2 * TAP_SIZE, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   unit: { flexShrink: 0 },
 });

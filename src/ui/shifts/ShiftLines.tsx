@@ -10,7 +10,9 @@ import {
   type IncomeLine,
   type Shift,
 } from '@/core/contract/shift';
-import { useLogbook } from '@/hooks/useServices';
+import { useAppServices, useLogbook } from '@/hooks/useServices';
+import type { LineDetails, LineRepository } from '@/repositories/lines';
+import { announceSavedLine } from '@/services/account/spokenLines';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Columns } from '@/ui/components/Columns';
 import { useSaveErrorPrompt } from '@/ui/interaction/useAction';
@@ -24,6 +26,7 @@ type Editing = { list: 'income'; line?: IncomeLine } | { list: 'expenses'; line?
 export function ShiftLines({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const logbook = useLogbook();
+  const services = useAppServices();
   const showSaveError = useSaveErrorPrompt();
   const [editing, setEditing] = useState<Editing | null>(null);
   const [removedIds, setRemovedIds] = useState<string[]>([]);
@@ -34,6 +37,16 @@ export function ShiftLines({ shift }: { shift: Shift }): ReactElement {
   }
 
   const lineId = editing?.line?.id;
+
+  async function saveLine<Line>(
+    repository: LineRepository<Line>,
+    details: LineDetails<Line> & (LineDetails<IncomeLine> | LineDetails<ExpenseLine>),
+  ): Promise<void> {
+    if (lineId) await repository.update(shift.id, lineId, details);
+    else await repository.add(shift.id, details);
+    announceSavedLine(services, details);
+  }
+
   const dialogProps = {
     initialAmountHkd: editing?.line?.amountHkd,
     onDelete: lineId ? () => removeLine(editing.list, lineId) : undefined,
@@ -80,11 +93,7 @@ export function ShiftLines({ shift }: { shift: Shift }): ReactElement {
           categories={INCOME_METHODS}
           getCategoryName={(method) => t(`shifts.methods.${method}`)}
           initialCategory={editing.line?.method ?? 'cash'}
-          onSave={(amountHkd, method) =>
-            lineId
-              ? logbook.income.update(shift.id, lineId, { amountHkd, method })
-              : logbook.income.add(shift.id, { amountHkd, method })
-          }
+          onSave={(amountHkd, method) => saveLine(logbook.income, { amountHkd, method })}
         />
       )}
       {editing?.list === 'expenses' && (
@@ -95,11 +104,7 @@ export function ShiftLines({ shift }: { shift: Shift }): ReactElement {
           categories={EXPENSE_KINDS}
           getCategoryName={(kind) => t(`shifts.kinds.${kind}`)}
           initialCategory={editing.line?.kind ?? 'fuel'}
-          onSave={(amountHkd, kind) =>
-            lineId
-              ? logbook.expenses.update(shift.id, lineId, { amountHkd, kind })
-              : logbook.expenses.add(shift.id, { amountHkd, kind })
-          }
+          onSave={(amountHkd, kind) => saveLine(logbook.expenses, { amountHkd, kind })}
         />
       )}
     </>
