@@ -1,0 +1,3 @@
+import { runWorkerProcess } from './jobs/workerProcess';
+
+void runWorkerProcess();
