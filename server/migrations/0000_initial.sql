@@ -25,6 +25,41 @@ CREATE TABLE "subscriptions" (
 	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "alert_deliveries" (
+	"push_token_id" bigint NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"is_pushed" boolean NOT NULL,
+	CONSTRAINT "alert_deliveries_push_token_id_alert_id_pk" PRIMARY KEY("push_token_id","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"subject_key" text,
+	"topic" text NOT NULL,
+	"title" json NOT NULL,
+	"body" json NOT NULL,
+	"path" text NOT NULL,
+	"item_id" text,
+	"source" text,
+	"source_version" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"is_dispatched" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "alerts_subject_key" UNIQUE("subject_key")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "push_tokens_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"session_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"topics" text[] NOT NULL,
+	"locale" text,
+	CONSTRAINT "push_tokens_session" UNIQUE("session_hash"),
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "apple_identities" (
 	"subject" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -56,6 +91,36 @@ CREATE TABLE "users" (
 CREATE TABLE "database_epoch" (
 	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feed_errors" (
+	"source" text PRIMARY KEY NOT NULL,
+	"message" text NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "info_imports" (
+	"source" text NOT NULL,
+	"version" integer NOT NULL,
+	"kind" text NOT NULL,
+	"items" json NOT NULL,
+	"item_count" integer NOT NULL,
+	"credit" json,
+	"content_hash" text NOT NULL,
+	"imported_at" timestamp (3) with time zone NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"quiet_at" timestamp (3) with time zone,
+	"is_rolled_back" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "info_imports_source_version_pk" PRIMARY KEY("source","version")
+);
+--> statement-breakpoint
+CREATE TABLE "info_lists" (
+	"kind" text PRIMARY KEY NOT NULL,
+	"content" json NOT NULL,
+	"content_hash" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"fetched_at" timestamp (3) with time zone,
+	"quiet_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "rate_counters" (
@@ -156,6 +221,10 @@ CREATE TABLE "vehicles" (
 --> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_deliveries" ADD CONSTRAINT "alert_deliveries_push_token_id_push_tokens_id_fk" FOREIGN KEY ("push_token_id") REFERENCES "public"."push_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_deliveries" ADD CONSTRAINT "alert_deliveries_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -164,6 +233,8 @@ ALTER TABLE "income_lines" ADD CONSTRAINT "income_lines_user_id_shift_id_shifts_
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alert_deliveries_alert" ON "alert_deliveries" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "apple_identities_user" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bookings_changes" ON "bookings" USING btree ("user_id","change_number");--> statement-breakpoint
