@@ -10,6 +10,9 @@ export type FieldProblem =
   | 'invalidPlate'
   | 'invalidPhone'
   | 'invalidLicence'
+  | 'invalidFlight'
+  | 'timeRequired'
+  | 'pickupInPast'
   | 'startInFuture'
   | 'endBeforeStart';
 

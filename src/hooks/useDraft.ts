@@ -28,9 +28,10 @@ export interface DraftForm<Draft, Values> {
 export function useDraft<Draft extends object, Values extends object>(
   stored: Draft,
   validate: (draft: Draft) => FormResult<Values>,
+  initialEdits: Partial<Draft> = {},
 ): DraftForm<Draft, Values> {
   const { t } = useTranslation();
-  const [edits, setEdits] = useState<Partial<Draft>>({});
+  const [edits, setEdits] = useState(initialEdits);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const draft = { ...stored, ...edits };

@@ -1,5 +1,6 @@
 import type { ExpenseLine, IncomeLine } from '@/core/contract/shift';
 
+import { createBookingRepository, type BookingRepository } from './bookings';
 import { createLineRepository, type LineRepository } from './lines';
 import type { RepositoryParts } from './parts';
 import { createProfileRepository, type ProfileRepository } from './profile';
@@ -13,6 +14,7 @@ export interface Logbook {
   shifts: ShiftRepository;
   income: LineRepository<IncomeLine>;
   expenses: LineRepository<ExpenseLine>;
+  bookings: BookingRepository;
 }
 
 export function openLogbook(parts: RepositoryParts): Logbook {
@@ -22,5 +24,6 @@ export function openLogbook(parts: RepositoryParts): Logbook {
     shifts: createShiftRepository(parts),
     income: createLineRepository(parts, 'incomeLines'),
     expenses: createLineRepository(parts, 'expenseLines'),
+    bookings: createBookingRepository(parts),
   };
 }

@@ -1,14 +1,15 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createPortablePorts } from '@/device/portable';
 import type { BookingPorts } from '@/services/bookings/ports';
 import type { Clock } from '@/services/ports';
 
+import { createFakeLiveActivity, type FakeLiveActivity } from './fakeLiveActivity';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 
+/** Read and driven by the workbench and by browser tests. */
 declare global {
-  /** Read and driven by the workbench and by browser tests. */
   var fakeNotifications: FakeNotifications;
+  var fakeLiveActivity: FakeLiveActivity;
 }
 
 /** The operating system outlives the app, so its stand-in's state must outlive a reload. */
@@ -18,10 +19,14 @@ function keepAcrossReloads<State>(store: StoreApi<State>, key: string): void {
   if (stored) store.setState(JSON.parse(stored));
 }
 
-export function createBrowserBookingPorts(
-  clock: Clock = createPortablePorts('').clock,
-): BookingPorts {
+export function createBrowserBookingPorts(clock: Clock): BookingPorts {
   globalThis.fakeNotifications = createFakeNotifications(clock);
+  globalThis.fakeLiveActivity = createFakeLiveActivity();
   keepAcrossReloads(fakeNotifications.centre, 'standIn.notifications');
-  return { notifications: fakeNotifications };
+  keepAcrossReloads(fakeLiveActivity.lockScreen, 'standIn.lockScreen');
+  return {
+    notifications: fakeNotifications,
+    liveActivity: fakeLiveActivity,
+    readClipboardText: () => navigator.clipboard.readText().catch(() => ''),
+  };
 }

@@ -13,7 +13,7 @@ interface AccessState {
 /** What the system allows, as last read. */
 export interface NotificationAccess extends ReadableState<AccessState> {
   refresh(): Promise<void>;
-  /** Shows the system's question if it is still open. */
+  /** Shows the system's question if it is still open, at most once a launch. */
   requestPermission(): Promise<NotificationPermission>;
   requestExactAlarms(): Promise<void>;
 }
@@ -23,13 +23,17 @@ export function createNotificationAccess(notifications: Notifications): Notifica
     permission: 'undetermined',
     hasExactAlarms: true,
   }));
+  let request: Promise<unknown> | undefined;
+  let isAnswered = false;
 
   async function refresh(): Promise<void> {
     const [permission, hasExactAlarms] = await Promise.all([
       notifications.getPermission(),
       notifications.hasExactAlarms(),
     ]);
-    const state = { permission, hasExactAlarms };
+    // After a first refusal Android would ask again, but the driver has declined all the same.
+    const isDeclined = isAnswered && permission === 'undetermined';
+    const state: AccessState = { permission: isDeclined ? 'denied' : permission, hasExactAlarms };
     if (!isEqual(state, readable.getState())) setState(state);
   }
 
@@ -38,7 +42,8 @@ export function createNotificationAccess(notifications: Notifications): Notifica
     refresh,
     async requestPermission() {
       if ((await notifications.getPermission()) === 'undetermined') {
-        await notifications.requestPermission();
+        await (request ??= notifications.requestPermission());
+        isAnswered = true;
       }
       await refresh();
       return readable.getState().permission;

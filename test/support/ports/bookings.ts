@@ -1,6 +1,10 @@
+import { createFakeLiveActivity } from '../../../dev/standIns/bookings/fakeLiveActivity';
 import { createFakeNotifications } from '../../../dev/standIns/bookings/fakeNotifications';
-import { createManualClock } from '../manualClock';
 
-export function createTestBookingPorts(clock = createManualClock()) {
-  return { notifications: createFakeNotifications(clock) };
+export function createTestBookingPorts(clock) {
+  return {
+    notifications: createFakeNotifications(clock),
+    liveActivity: createFakeLiveActivity(),
+    readClipboardText: async () => '',
+  };
 }

@@ -1,0 +1,52 @@
+import type { Booking } from '../contract/booking';
+import { normalizeFlightNumber } from '../contract/flightNumber';
+import type { InfoItemOf } from '../contract/info';
+import { HOUR_MS, MINUTE_MS, toInstant, toMillis, type Instant } from '../time';
+
+/** Half a day, so that a daily flight never matches the arrival of another day. */
+const MAX_MATCH_DISTANCE_MS = 12 * HOUR_MS;
+const MIN_MOVE_MS = 15 * MINUTE_MS;
+
+type Flight = InfoItemOf<'flight'>;
+type FlightBooking = Pick<Booking, 'flightNo' | 'pickupAt' | 'flightArrivalAt'>;
+
+export interface PickupMove {
+  /** Negative for an earlier arrival. */
+  offsetMs: number;
+  pickupAt: Instant;
+  flightArrivalAt: Instant;
+}
+
+export function getArrivalTime(flight: Flight): Instant {
+  return flight.estimatedAt ?? flight.scheduledAt;
+}
+
+/** The arrival nearest in time that has the booking's flight number, as its own or a code share. */
+export function findBookedFlight(
+  flights: readonly Flight[],
+  booking: FlightBooking,
+): Flight | undefined {
+  const flightNo = normalizeFlightNumber(booking.flightNo ?? '');
+  if (!flightNo) return undefined;
+  const expectedMs = toMillis(booking.flightArrivalAt ?? booking.pickupAt);
+  const measureDistance = (flight: Flight): number =>
+    Math.min(
+      Math.abs(toMillis(flight.scheduledAt) - expectedMs),
+      Math.abs(toMillis(getArrivalTime(flight)) - expectedMs),
+    );
+  return flights
+    .filter((flight) => flight.flightNos.includes(flightNo))
+    .filter((flight) => measureDistance(flight) < MAX_MATCH_DISTANCE_MS)
+    .sort((first, second) => measureDistance(first) - measureDistance(second))[0];
+}
+
+/** The move that keeps the pickup as long after the arrival as it was, if one is due. */
+export function proposePickupMove(booking: FlightBooking, flight: Flight): PickupMove | null {
+  const flightArrivalAt = getArrivalTime(flight);
+  const offsetMs =
+    toMillis(flightArrivalAt) - toMillis(booking.flightArrivalAt ?? flight.scheduledAt);
+  // Without an estimate the arrival is unknown, which is no reason to move back to the schedule.
+  const isArrivalKnown = flight.estimatedAt !== null && flight.status !== 'cancelled';
+  if (!isArrivalKnown || Math.abs(offsetMs) < MIN_MOVE_MS) return null;
+  return { offsetMs, pickupAt: toInstant(toMillis(booking.pickupAt) + offsetMs), flightArrivalAt };
+}
