@@ -1,13 +1,12 @@
 import type { Booking } from '../contract/booking';
 import { normalizeFlightNumber } from '../contract/flightNumber';
-import type { InfoItemOf } from '../contract/info';
+import { getArrivalAt, type Flight } from '../info/flights';
 import { HOUR_MS, MINUTE_MS, toInstant, toMillis, type Instant } from '../time';
 
 /** Half a day, so that a daily flight never matches the arrival of another day. */
 const MAX_MATCH_DISTANCE_MS = 12 * HOUR_MS;
 const MIN_MOVE_MS = 15 * MINUTE_MS;
 
-type Flight = InfoItemOf<'flight'>;
 type FlightBooking = Pick<Booking, 'flightNo' | 'pickupAt' | 'flightArrivalAt'>;
 
 export interface PickupMove {
@@ -15,10 +14,6 @@ export interface PickupMove {
   offsetMs: number;
   pickupAt: Instant;
   flightArrivalAt: Instant;
-}
-
-export function getArrivalTime(flight: Flight): Instant {
-  return flight.estimatedAt ?? flight.scheduledAt;
 }
 
 /** The arrival nearest in time that has the booking's flight number, as its own or a code share. */
@@ -32,7 +27,7 @@ export function findBookedFlight(
   const measureDistance = (flight: Flight): number =>
     Math.min(
       Math.abs(toMillis(flight.scheduledAt) - expectedMs),
-      Math.abs(toMillis(getArrivalTime(flight)) - expectedMs),
+      Math.abs(toMillis(getArrivalAt(flight)) - expectedMs),
     );
   return flights
     .filter((flight) => flight.flightNos.includes(flightNo))
@@ -42,11 +37,27 @@ export function findBookedFlight(
 
 /** The move that keeps the pickup as long after the arrival as it was, if one is due. */
 export function proposePickupMove(booking: FlightBooking, flight: Flight): PickupMove | null {
-  const flightArrivalAt = getArrivalTime(flight);
+  const flightArrivalAt = getArrivalAt(flight);
   const offsetMs =
     toMillis(flightArrivalAt) - toMillis(booking.flightArrivalAt ?? flight.scheduledAt);
   // Without an estimate the arrival is unknown, which is no reason to move back to the schedule.
   const isArrivalKnown = flight.estimatedAt !== null && flight.status !== 'cancelled';
   if (!isArrivalKnown || Math.abs(offsetMs) < MIN_MOVE_MS) return null;
   return { offsetMs, pickupAt: toInstant(toMillis(booking.pickupAt) + offsetMs), flightArrivalAt };
+}
+
+/**
+ * The change of `flightArrivalAt` that goes with an edit. A pickup time set by hand already allows
+ * for the arrival as now known, so the same delay must not be offered on top of it.
+ */
+export function rebaseArrival(
+  booking: FlightBooking,
+  changes: Partial<FlightBooking>,
+  flights: readonly Flight[],
+): Partial<FlightBooking> {
+  const edited = { ...booking, ...changes, flightArrivalAt: null };
+  if (edited.flightNo !== booking.flightNo) return { flightArrivalAt: null };
+  if (edited.pickupAt === booking.pickupAt) return {};
+  const flight = findBookedFlight(flights, edited);
+  return { flightArrivalAt: flight ? getArrivalAt(flight) : null };
 }

@@ -1,48 +1,89 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { formatClockTime, toInstant } from '@/core/time';
+import { findNextBooking } from '@/core/bookings/schedule';
+import { formatRoute, joinParts } from '@/core/bookings/text';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useServices';
+import { ActionButton } from '@/ui/components/ActionButton';
 import { Card } from '@/ui/components/Card';
+import { Inline } from '@/ui/components/Inline';
+import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
-import { gap, TAP_SIZE } from '@/ui/theme';
+import { corner, gap, usePalette } from '@/ui/theme';
 
-function useNextBookingText(): string {
-  const { t } = useTranslation();
-  const now = toInstant(useNow());
-  const booking = useRecords((state) =>
-    state.bookings.find(({ status, pickupAt }) => status === 'upcoming' && pickupAt > now),
-  );
-  return booking
-    ? `${formatClockTime(booking.pickupAt)} ${booking.pickupAddress}`
-    : t('bookings.noneUpcoming');
-}
+import { useBookingText } from './useBookingText';
 
 /** On Home with no shift open. */
 export function NextBookingCard(): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
+  const { formatDayAndTime, formatRelativeTime } = useBookingText(now);
+  const booking = useRecords((state) => findNextBooking(state.bookings, now));
+
+  if (!booking) {
+    return (
+      <Card style={styles.card}>
+        <Typography color="quiet">{t('bookings.next')}</Typography>
+        <Inline spread wrap>
+          <Typography variant="strong">{t('bookings.noneUpcoming')}</Typography>
+          <ActionButton
+            variant="pill"
+            icon={Plus}
+            label={t('common.add')}
+            aria-label={t('bookings.add')}
+            onPress={() => router.navigate('/booking/new')}
+          />
+        </Inline>
+      </Card>
+    );
+  }
   return (
-    <Card>
-      <Typography color="quiet">{t('bookings.next')}</Typography>
-      <Typography variant="strong">{useNextBookingText()}</Typography>
-    </Card>
+    <Tappable testID="next-booking" onPress={() => router.navigate(`/booking/${booking.id}`)}>
+      <Card style={styles.card}>
+        <Inline spread wrap>
+          <Typography color="quiet">{t('bookings.next')}</Typography>
+          <Typography variant="strong" color="link">
+            {`${formatRelativeTime(booking.pickupAt)} ›`}
+          </Typography>
+        </Inline>
+        <Typography variant="figure">{formatDayAndTime(booking.pickupAt)}</Typography>
+        <Typography numberOfLines={2}>
+          {joinParts([formatRoute(booking), booking.passengerName])}
+        </Typography>
+      </Card>
+    </Tappable>
   );
 }
 
 /** On Home above the keypad: one line, `TAP_SIZE` high. */
 export function NextBookingStrip(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { formatDayAndTime } = useBookingText(now);
+  const booking = useRecords((state) => findNextBooking(state.bookings, now));
   return (
-    <Card
-      style={{
-        flex: 1,
-        minHeight: TAP_SIZE,
-        justifyContent: 'center',
-        paddingVertical: 0,
-        paddingHorizontal: gap.md,
-      }}
+    <Tappable
+      testID="next-booking"
+      style={[styles.strip, { backgroundColor: usePalette().card }]}
+      onPress={() => router.navigate(booking ? `/booking/${booking.id}` : '/bookings')}
     >
-      <Typography color="quiet">{useNextBookingText()}</Typography>
-    </Card>
+      <Typography numberOfLines={1} color={booking ? 'ink' : 'quiet'} maxScale={1.3}>
+        {booking && (
+          <Typography variant="figureSmall" maxScale={1.3}>
+            {`${formatDayAndTime(booking.pickupAt)} `}
+          </Typography>
+        )}
+        {booking ? formatRoute(booking) : t('bookings.noneUpcoming')}
+      </Typography>
+    </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: gap.md, gap: gap.xs },
+  strip: { flex: 1, borderRadius: corner.card, paddingHorizontal: gap.md },
+});

@@ -1,0 +1,76 @@
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinParts } from '@/core/bookings/text';
+import { pickText } from '@/core/contract/bilingual';
+import type { Booking } from '@/core/contract/booking';
+import { formatClockTime } from '@/core/time';
+import { useFormats } from '@/hooks/useFormats';
+import { ActionButton } from '@/ui/components/ActionButton';
+import { Card, Divider } from '@/ui/components/Card';
+import { Glyph } from '@/ui/components/Glyph';
+import { Inline } from '@/ui/components/Inline';
+import { Tag } from '@/ui/components/Tag';
+import { Typography } from '@/ui/components/Typography';
+import { useFlightStatusLabel } from '@/ui/info/flights/useFlightStatusLabel';
+
+import { useBookedFlight } from './useBookedFlight';
+
+const NO_FLIGHT_MESSAGES = {
+  loading: 'common.loading',
+  failed: 'bookingFlight.unavailable',
+  unpublished: 'bookingFlight.notListed',
+  ready: 'bookingFlight.notListed',
+} as const;
+
+export function FlightCard({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const { locale, formatDuration } = useFormats();
+  const getStatusLabel = useFlightStatusLabel();
+  const { info, flight, move, acceptMove, declineMove } = useBookedFlight(booking);
+
+  return (
+    <Card testID="booking-flight">
+      <Inline spread wrap>
+        <Inline>
+          <Glyph icon={PlaneLanding} />
+          <Typography variant="figureSmall">{booking.flightNo}</Typography>
+        </Inline>
+        {flight && <Tag label={getStatusLabel(flight)} tone={getFlightTone(flight)} />}
+      </Inline>
+      <Typography color={flight ? 'ink' : 'quiet'}>
+        {flight
+          ? joinParts([
+              pickText(flight.title, locale),
+              t('bookingFlight.scheduled', { time: formatClockTime(flight.scheduledAt) }),
+              flight.hall && t('bookingFlight.hall', { hall: flight.hall }),
+              flight.flightNos[0] !== booking.flightNo &&
+                t('bookingFlight.operatedAs', { flightNo: flight.flightNos[0] }),
+            ])
+          : t(NO_FLIGHT_MESSAGES[info.status])}
+      </Typography>
+      <Freshness info={info} />
+      {move && (
+        <>
+          <Divider />
+          <Typography role="alert" variant="strong" color="caution">
+            {t(move.offsetMs > 0 ? 'bookingFlight.later' : 'bookingFlight.earlier', {
+              duration: formatDuration(Math.abs(move.offsetMs)),
+            })}
+          </Typography>
+          <ActionButton
+            variant="secondary"
+            label={t('bookingFlight.move', { time: formatClockTime(move.pickupAt) })}
+            onPress={() => acceptMove(move)}
+          />
+          <ActionButton
+            variant="link"
+            label={t('bookingFlight.keep', { time: formatClockTime(booking.pickupAt) })}
+            onPress={() => declineMove(move)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toBookingDraft, validateBookingDraft } from '@/core/bookings/bookingForm';
+import { rebaseArrival } from '@/core/bookings/flight';
+import type { Booking } from '@/core/contract/booking';
+import { useDraft } from '@/hooks/useDraft';
+import { useCachedItems } from '@/hooks/useInfo';
+import { useLogbook, usePorts } from '@/hooks/useServices';
+import { useNow } from '@/hooks/useNow';
+import { FormPage } from '@/ui/components/FormPage';
+import { useLeaveGuard } from '@/ui/interaction/useLeaveGuard';
+
+import { PasteButton } from '../PasteButton';
+import { BookingFields } from './BookingFields';
+import { PastedMessage } from './PastedMessage';
+import type { Prefill } from './usePrefill';
+import { useReminderAccessRequest } from './useReminderAccessRequest';
+
+/** Edits `booking`, or adds a new one without it. */
+export function BookingEditor({ booking, prefill }: { booking?: Booking; prefill: Prefill }): ReactElement {
+  const { t } = useTranslation();
+  const { uuid, haptics } = usePorts();
+  const { bookings } = useLogbook();
+  const now = useNow();
+  const flights = useCachedItems('flight');
+  const requestReminderAccess = useReminderAccessRequest();
+  const [bookingId] = useState(() => booking?.id ?? uuid());
+  const form = useDraft(
+    toBookingDraft(booking ?? {}),
+    (draft) => validateBookingDraft(draft, booking ? undefined : now),
+    prefill.edits,
+  );
+  const leavePage = useLeaveGuard(form.isDirty);
+
+  const { message, edits } = prefill;
+  const doubtfulFields =
+    message?.doubtfulFields.filter((field) => form.draft[field] === edits[field]) ?? [];
+
+  async function saveBooking(): Promise<void> {
+    const submission = form.submit();
+    if (!submission) return;
+    const { values, changes } = submission;
+    if (booking) {
+      await bookings.update(bookingId, {
+        ...changes,
+        ...('priceHkd' in changes && { priceMode: values.priceMode }),
+        ...rebaseArrival(booking, changes, flights),
+      });
+    } else {
+      await bookings.create(bookingId, { ...values, flightArrivalAt: null });
+    }
+    haptics.signalSuccess();
+    await requestReminderAccess(values);
+    leavePage();
+  }
+
+  return (
+    <FormPage
+      title={t(booking ? 'bookingForm.editTitle' : 'bookings.add')}
+      hasProblems={form.hasProblems}
+      onSave={saveBooking}
+    >
+      {!booking && Object.keys(edits).length === 0 && <PasteButton disabled={form.isDirty} />}
+      {message && <PastedMessage message={message} doubtfulFields={doubtfulFields} />}
+      <BookingFields
+        form={form}
+        bookingId={bookingId}
+        now={now}
+        knownDate={message?.pickupDate ?? null}
+        doubtfulFields={doubtfulFields}
+      />
+    </FormPage>
+  );
+}
