@@ -19,7 +19,7 @@ export function createBrowserPorts(): DevicePorts {
     ...portablePorts,
     ...applyOfflineSwitch(portablePorts),
     ...createBrowserAccountPorts(),
-    ...createBrowserBookingPorts(),
+    ...createBrowserBookingPorts(portablePorts.clock),
     ...createBrowserBooksPorts(),
     ...createBrowserFarePorts(),
     ...createBrowserInfoPorts(),

@@ -44,7 +44,10 @@ export default function ChooseBookingRoute(): ReactElement {
         renderItem={({ item }) => (
           <MenuItem
             title={joinParts([formatDayAndTime(item.pickupAt), item.passengerName])}
-            detail={joinParts([formatRoute(item), item.priceHkd !== null && formatHkd(item.priceHkd)])}
+            detail={joinParts([
+              formatRoute(item),
+              item.priceHkd !== null && formatHkd(item.priceHkd),
+            ])}
             onPress={() =>
               router.replace({ pathname: '/booking/[id]/edit', params: { ...price, id: item.id } })
             }

@@ -27,7 +27,10 @@ export function createFakeLiveActivity(): FakeLiveActivity {
       const { isSupported, startCount, activities } = getState();
       if (!isSupported) return null;
       const activityId = `activity-${startCount}`;
-      setState({ startCount: startCount + 1, activities: { ...activities, [activityId]: content } });
+      setState({
+        startCount: startCount + 1,
+        activities: { ...activities, [activityId]: content },
+      });
       return activityId;
     },
     async update(activityId, content) {

@@ -102,9 +102,12 @@ export const bookings = defineMessages({
 export const bookingFlight = defineMessages({
   en: {
     scheduled: 'Scheduled {{time}}',
+    updated: 'Updated {{time}}',
+    stale: 'Stale',
     hall: 'Hall {{hall}}',
     operatedAs: 'Flies as {{flightNo}}',
-    notListed: 'No arrival is listed near this pickup time. Check the number, or look again on the day.',
+    notListed:
+      'No arrival is listed near this pickup time. Check the number, or look again on the day.',
     unavailable: 'Arrivals could not be loaded. They will show when the phone is connected.',
     later: 'The flight arrives {{duration}} later.',
     earlier: 'The flight arrives {{duration}} earlier.',
@@ -114,6 +117,8 @@ export const bookingFlight = defineMessages({
   },
   zh: {
     scheduled: '原定 {{time}}',
+    updated: '{{time}} 更新',
+    stale: '過時',
     hall: '接機大堂 {{hall}}',
     operatedAs: '即 {{flightNo}}',
     notListed: '接客時間前後未有這班抵港航班。請核對編號，或到當日再看。',

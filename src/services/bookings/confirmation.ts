@@ -29,6 +29,8 @@ export function buildConfirmation(
   const getLabel = (key: 'title' | (typeof rows)[number][0]): string =>
     LOCALES.map((lng) => i18n.t(`bookingConfirmation.${key}`, { lng })).join(' ');
 
-  const lines = rows.filter(([, value]) => value).map(([key, value]) => `${getLabel(key)}: ${value}`);
+  const lines = rows
+    .filter(([, value]) => value)
+    .map(([key, value]) => `${getLabel(key)}: ${value}`);
   return [getLabel('title'), ...lines].join('\n');
 }

@@ -17,6 +17,10 @@ export function ClashNotice({ booking, now }: ClashNoticeProps): ReactElement | 
   const { t } = useTranslation();
   const other = useRecords((state) => findClash(state.bookings, booking, now));
   if (!other) return null;
-  const summary = joinParts([formatClockTime(other.pickupAt), other.passengerName, formatRoute(other)]);
+  const summary = joinParts([
+    formatClockTime(other.pickupAt),
+    other.passengerName,
+    formatRoute(other),
+  ]);
   return <Notice message={t('bookings.clash', { booking: summary })} />;
 }

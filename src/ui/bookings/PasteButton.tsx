@@ -17,7 +17,10 @@ export function PasteButton({ disabled }: { disabled?: boolean }): ReactElement 
   const { ask } = usePrompts();
 
   const showRefusal = (reason: 'pasteEmpty' | 'pasteTooLong'): void =>
-    void ask({ title: t(`bookingForm.${reason}Title`), message: t(`bookingForm.${reason}Message`) });
+    void ask({
+      title: t(`bookingForm.${reason}Title`),
+      message: t(`bookingForm.${reason}Message`),
+    });
 
   const paste = useAction(
     async () => {

@@ -49,7 +49,9 @@ export function ReminderSettings(): ReactElement {
           <MenuItem
             icon={BellRing}
             title={t('reminders.sendTest')}
-            detail={isTestSent ? t('reminders.testSent', { seconds: TEST_DELAY_SECONDS }) : undefined}
+            detail={
+              isTestSent ? t('reminders.testSent', { seconds: TEST_DELAY_SECONDS }) : undefined
+            }
             onPress={sendTest.run}
           />
         )}

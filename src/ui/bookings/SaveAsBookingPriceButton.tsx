@@ -18,8 +18,13 @@ export function SaveAsBookingPriceButton(price: {
 
   function openNextPage(): void {
     const hasUpcoming = selectUpcoming(records.getState().bookings, clock.now()).length > 0;
-    router.navigate({ pathname: hasUpcoming ? '/booking/choose' : '/booking/new', params: { ...price } });
+    router.navigate({
+      pathname: hasUpcoming ? '/booking/choose' : '/booking/new',
+      params: { ...price },
+    });
   }
 
-  return <ActionButton icon={CalendarPlus} label={t('bookings.savePrice')} onPress={openNextPage} />;
+  return (
+    <ActionButton icon={CalendarPlus} label={t('bookings.savePrice')} onPress={openNextPage} />
+  );
 }

@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/core/contract/booking';
-import { DAY_MS, formatClockTime, formatIsoDate, MINUTE_MS, toMillis, type Instant } from '@/core/time';
+import {
+  DAY_MS,
+  formatClockTime,
+  formatIsoDate,
+  MINUTE_MS,
+  toMillis,
+  type Instant,
+} from '@/core/time';
 import { useFormats } from '@/hooks/useFormats';
 
 interface BookingText {

@@ -13,12 +13,13 @@ import { createTestWalletPorts } from './wallet';
 
 /** DevicePorts in memory. Without an `http` override the backend is unreachable. */
 export function createTestPorts(overrides = {}) {
+  const clock = overrides.clock ?? createManualClock();
   const databases = new Map();
   const isOnline = createStore(() => true);
   const isActive = createStore(() => true);
   return {
     databases,
-    clock: createManualClock(),
+    clock,
     uuid: randomUUID,
     random: () => 0.5,
     openStorage(name) {
@@ -47,7 +48,7 @@ export function createTestPorts(overrides = {}) {
     keepScreenAwake: () => () => {},
     DateTimePicker: ({ children }) => children,
     ...createTestAccountPorts(),
-    ...createTestBookingPorts(),
+    ...createTestBookingPorts(clock),
     ...createTestBooksPorts(),
     ...createTestFarePorts(),
     ...createTestInfoPorts(),

@@ -20,7 +20,13 @@ import { useAction } from '@/ui/interaction/useAction';
 import { useIncomeOffer } from './useIncomeOffer';
 
 /** The pinned next step for a booking in its present status. */
-export function MainAction({ booking, now }: { booking: Booking; now: number }): ReactElement | null {
+export function MainAction({
+  booking,
+  now,
+}: {
+  booking: Booking;
+  now: number;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { formatDay } = useFormats();
   const { setStatus } = useLogbook().bookings;
@@ -49,7 +55,12 @@ export function MainAction({ booking, now }: { booking: Booking; now: number }):
         <Typography role="alert" variant="strong" color="loss" align="center" maxScale={1.3}>
           {t('bookings.cancelledMessage')}
         </Typography>
-        <ActionButton variant="secondary" icon={Undo2} label={t('bookings.restore')} {...pressProps} />
+        <ActionButton
+          variant="secondary"
+          icon={Undo2}
+          label={t('bookings.restore')}
+          {...pressProps}
+        />
       </>
     );
   }

@@ -65,7 +65,11 @@ export function PassengerCard({ booking }: { booking: Booking }): ReactElement {
       ) : null}
       <Columns>
         {passengerPhone ? (
-          <ContactButton icon={Phone} label={t('bookings.call')} onPress={() => call.run(passengerPhone)} />
+          <ContactButton
+            icon={Phone}
+            label={t('bookings.call')}
+            onPress={() => call.run(passengerPhone)}
+          />
         ) : null}
         <ContactButton icon={Share} label={t('bookings.share')} onPress={share.run} />
         {passengerName ? (
@@ -81,5 +85,11 @@ export function PassengerCard({ booking }: { booking: Booking }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, alignItems: 'center', gap: gap.xs, paddingVertical: gap.sm, borderRadius: corner.control },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: gap.xs,
+    paddingVertical: gap.sm,
+    borderRadius: corner.control,
+  },
 });

@@ -15,6 +15,7 @@ import { Tag } from '@/ui/components/Tag';
 import { Typography } from '@/ui/components/Typography';
 import { useFlightStatusLabel } from '@/ui/info/flights/useFlightStatusLabel';
 
+import { getFlightTone } from './flightTone';
 import { useBookedFlight } from './useBookedFlight';
 
 const NO_FLIGHT_MESSAGES = {
@@ -50,7 +51,14 @@ export function FlightCard({ booking }: { booking: Booking }): ReactElement {
             ])
           : t(NO_FLIGHT_MESSAGES[info.status])}
       </Typography>
-      <Freshness info={info} />
+      {info.fetchedAt !== null && (
+        <Inline wrap>
+          <Typography variant="caption" color="quiet">
+            {t('bookingFlight.updated', { time: formatClockTime(info.fetchedAt) })}
+          </Typography>
+          {info.staleReason && <Tag label={t('bookingFlight.stale')} tone="caution" />}
+        </Inline>
+      )}
       {move && (
         <>
           <Divider />

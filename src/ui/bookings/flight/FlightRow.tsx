@@ -10,6 +10,7 @@ import { Tag } from '@/ui/components/Tag';
 import { useFlightStatusLabel } from '@/ui/info/flights/useFlightStatusLabel';
 import { gap } from '@/ui/theme';
 
+import { getFlightTone } from './flightTone';
 import { useBookedFlight } from './useBookedFlight';
 
 /** The last line of a card in the list: the flight's status, and the move that it calls for. */
@@ -23,7 +24,7 @@ export function FlightRow({ booking }: { booking: Booking }): ReactElement {
         label={flight ? `${booking.flightNo} ${getStatusLabel(flight)}` : `${booking.flightNo}`}
         tone={flight && getFlightTone(flight)}
       />
-      {flight && info.staleReason && <Tag label={t('info.stale')} />}
+      {flight && info.staleReason && <Tag label={t('bookingFlight.stale')} />}
       {move && (
         <ActionButton
           variant="link"

@@ -18,7 +18,13 @@ import type { Prefill } from './usePrefill';
 import { useReminderAccessRequest } from './useReminderAccessRequest';
 
 /** Edits `booking`, or adds a new one without it. */
-export function BookingEditor({ booking, prefill }: { booking?: Booking; prefill: Prefill }): ReactElement {
+export function BookingEditor({
+  booking,
+  prefill,
+}: {
+  booking?: Booking;
+  prefill: Prefill;
+}): ReactElement {
   const { t } = useTranslation();
   const { uuid, haptics } = usePorts();
   const { bookings } = useLogbook();
@@ -67,7 +73,7 @@ export function BookingEditor({ booking, prefill }: { booking?: Booking; prefill
         form={form}
         bookingId={bookingId}
         now={now}
-        knownDate={message?.pickupDate ?? null}
+        message={message}
         doubtfulFields={doubtfulFields}
       />
     </FormPage>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDraft, BookingFormValues } from '@/core/bookings/bookingForm';
-import type { PastedField } from '@/core/paste/parseBookingMessage';
+import type { PastedBooking, PastedField } from '@/core/paste/parseBookingMessage';
 import { formatPhone } from '@/core/phone';
 import type { DraftForm } from '@/hooks/useDraft';
 import { AmountInput, LabelledInput, type LabelledInputProps } from '@/ui/components/LabelledInput';
@@ -26,11 +26,17 @@ interface BookingFieldsProps {
   form: DraftForm<BookingDraft, BookingFormValues>;
   bookingId: string;
   now: number;
-  knownDate: string | null;
+  message: PastedBooking | undefined;
   doubtfulFields: readonly PastedField[];
 }
 
-export function BookingFields({ form, bookingId, now, knownDate, doubtfulFields }: BookingFieldsProps): ReactElement {
+export function BookingFields({
+  form,
+  bookingId,
+  now,
+  message,
+  doubtfulFields,
+}: BookingFieldsProps): ReactElement {
   const { t } = useTranslation();
   // Kept after a blur, so that the suggestions stay when the driver puts the keyboard away.
   const [suggestingField, setSuggestingField] = useState<TextField | null>(null);
@@ -70,7 +76,7 @@ export function BookingFields({ form, bookingId, now, knownDate, doubtfulFields 
   return (
     <>
       <DoubtMark isShown={doubtfulFields.includes('pickupAt')}>
-        <PickupTimeInput knownDate={knownDate} now={now} {...form.bind('pickupAt')} />
+        <PickupTimeInput pasted={message} now={now} {...form.bind('pickupAt')} />
       </DoubtMark>
       {draft.pickupAt !== null && (
         <ClashNotice booking={{ id: bookingId, pickupAt: draft.pickupAt }} now={now} />
@@ -90,8 +96,16 @@ export function BookingFields({ form, bookingId, now, knownDate, doubtfulFields 
           {...form.bind('priceMode')}
         />
       )}
-      {renderTextField('flightNo', { autoCapitalize: 'characters', hint: t('bookingForm.flightHint') })}
-      <LabelledInput label={t('bookingForm.fields.note')} isOptional multiline {...form.bind('note')} />
+      {renderTextField('flightNo', {
+        autoCapitalize: 'characters',
+        hint: t('bookingForm.flightHint'),
+      })}
+      <LabelledInput
+        label={t('bookingForm.fields.note')}
+        isOptional
+        multiline
+        {...form.bind('note')}
+      />
     </>
   );
 }

@@ -8,7 +8,10 @@ import { corner, gap, usePalette } from '@/ui/theme';
 import { IconCaption } from '../IconCaption';
 
 /** Highlights a field that the pasted message left in doubt. */
-export function DoubtMark({ isShown, children }: PropsWithChildren<{ isShown: boolean }>): ReactElement {
+export function DoubtMark({
+  isShown,
+  children,
+}: PropsWithChildren<{ isShown: boolean }>): ReactElement {
   const { t } = useTranslation();
   const { cautionGround } = usePalette();
   return (
@@ -18,7 +21,9 @@ export function DoubtMark({ isShown, children }: PropsWithChildren<{ isShown: bo
       style={[styles.field, isShown && [styles.marked, { backgroundColor: cautionGround }]]}
     >
       {children}
-      {isShown && <IconCaption icon={TriangleAlert} color="caution" text={t('bookingForm.doubtful')} />}
+      {isShown && (
+        <IconCaption icon={TriangleAlert} color="caution" text={t('bookingForm.doubtful')} />
+      )}
     </View>
   );
 }

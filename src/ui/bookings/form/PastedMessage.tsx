@@ -26,12 +26,17 @@ export function PastedMessage({ message, doubtfulFields }: PastedMessageProps): 
   }
 
   const fields = doubtfulFields
-    .map((field) => t(field === 'pickupAt' ? 'bookingForm.pickupTime' : `bookingForm.fields.${field}`))
+    .map((field) =>
+      t(field === 'pickupAt' ? 'bookingForm.pickupTime' : `bookingForm.fields.${field}`),
+    )
     .join(t('bookingForm.fieldSeparator'));
   return (
     <Tappable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
       <Card style={styles.card}>
-        <Typography variant={fields ? 'captionStrong' : 'caption'} color={fields ? 'caution' : 'quiet'}>
+        <Typography
+          variant={fields ? 'captionStrong' : 'caption'}
+          color={fields ? 'caution' : 'quiet'}
+        >
           {fields ? t('bookingForm.pastedDoubts', { fields }) : t('bookingForm.pasted')}
         </Typography>
         <Typography numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>

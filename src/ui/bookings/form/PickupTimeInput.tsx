@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { findNextOccurrence } from '@/core/bookings/bookingForm';
 import { joinParts } from '@/core/bookings/text';
-import { combineDateAndTime, formatClockTime, formatIsoDate, type Instant } from '@/core/time';
+import type { PastedBooking } from '@/core/paste/parseBookingMessage';
+import {
+  combineDateAndTime,
+  DAY_MS,
+  formatClockTime,
+  formatIsoDate,
+  type Instant,
+} from '@/core/time';
+import { ActionButton } from '@/ui/components/ActionButton';
+import { Columns } from '@/ui/components/Columns';
 import { DateTimeInput } from '@/ui/components/DateTimeInput';
 
 import { useBookingText } from '../useBookingText';
@@ -12,18 +21,24 @@ interface PickupTimeInputProps {
   value: Instant | null;
   onChange(pickupAt: Instant): void;
   error: string | undefined;
-  /** The `YYYY-MM-DD` of a pasted message that gave a date and no time. */
-  knownDate: string | null;
+  /** A pasted message may give only the date, or only the time of day. */
+  pasted: Pick<PastedBooking, 'pickupDate' | 'pickupTime'> | undefined;
   now: number;
 }
 
 /** Until a date is chosen, a time means its next occurrence: 06:30, picked at night, is tomorrow's. */
-export function PickupTimeInput({ value, onChange, error, knownDate, now }: PickupTimeInputProps): ReactElement {
+export function PickupTimeInput({
+  value,
+  onChange,
+  error,
+  pasted,
+  now,
+}: PickupTimeInputProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDay, formatRelativeTime } = useBookingText(now);
-  const [chosenDate, setChosenDate] = useState(value ? formatIsoDate(value) : knownDate);
+  const [chosenDate, setChosenDate] = useState(value ? formatIsoDate(value) : pasted?.pickupDate);
   // Fixed, because a value that followed the clock would reset an open picker.
-  const [openedAt] = useState(now);
+  const [pickerTime] = useState(pasted?.pickupTime ?? formatClockTime(now));
 
   function applyPick(picked: Instant, changedPart: 'date' | 'time'): void {
     if (changedPart === 'time') {
@@ -31,17 +46,33 @@ export function PickupTimeInput({ value, onChange, error, knownDate, now }: Pick
       return;
     }
     setChosenDate(formatIsoDate(picked));
-    if (value) onChange(picked);
+    if (value || pasted?.pickupTime) onChange(picked);
   }
 
   return (
-    <DateTimeInput
-      label={t('bookingForm.fields.pickupAt')}
-      value={value ?? combineDateAndTime(chosenDate ?? formatIsoDate(now), formatClockTime(openedAt))}
-      isTimeUnset={value === null}
-      hint={value ? joinParts([formatShortDay(value), formatRelativeTime(value)]) : undefined}
-      error={error}
-      onChange={applyPick}
-    />
+    <>
+      <DateTimeInput
+        label={t('bookingForm.fields.pickupAt')}
+        value={value ?? combineDateAndTime(chosenDate ?? formatIsoDate(now), pickerTime)}
+        isTimeUnset={value === null}
+        hint={value ? joinParts([formatShortDay(value), formatRelativeTime(value)]) : undefined}
+        error={error}
+        onChange={applyPick}
+      />
+      {value === null && pasted?.pickupTime ? (
+        <Columns>
+          {[now, now + DAY_MS]
+            .map((afterMs) => findNextOccurrence(pickerTime, afterMs))
+            .map((candidate) => (
+              <ActionButton
+                key={candidate}
+                variant="secondary"
+                label={`${formatShortDay(candidate)} ${pickerTime}`}
+                onPress={() => applyPick(candidate, 'date')}
+              />
+            ))}
+        </Columns>
+      ) : null}
+    </>
   );
 }

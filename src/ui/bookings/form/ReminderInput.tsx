@@ -14,7 +14,12 @@ interface ReminderInputProps {
   now: number;
 }
 
-export function ReminderInput({ value, onChange, pickupAt, now }: ReminderInputProps): ReactElement {
+export function ReminderInput({
+  value,
+  onChange,
+  pickupAt,
+  now,
+}: ReminderInputProps): ReactElement {
   const { t } = useTranslation();
   const fireAt =
     pickupAt && toMillis(pickupAt) > now ? getReminderTime({ pickupAt, reminderMin: value }) : null;

@@ -23,7 +23,11 @@ interface SuggestionListProps {
 }
 
 /** Past passengers or addresses from the driver's own bookings. */
-export function SuggestionList({ kind, typedText, onPick }: SuggestionListProps): ReactElement | null {
+export function SuggestionList({
+  kind,
+  typedText,
+  onPick,
+}: SuggestionListProps): ReactElement | null {
   const { t } = useTranslation();
   const bookings = useRecords((state) => state.bookings);
   const index = useMemo(
@@ -36,7 +40,10 @@ export function SuggestionList({ kind, typedText, onPick }: SuggestionListProps)
   return (
     <Inline wrap style={styles.list}>
       {suggestions.map((suggestion) => {
-        const text = joinParts([suggestion.text, suggestion.phone && formatPhone(suggestion.phone)]);
+        const text = joinParts([
+          suggestion.text,
+          suggestion.phone && formatPhone(suggestion.phone),
+        ]);
         return (
           <ActionButton
             key={suggestion.text + suggestion.phone}

@@ -23,7 +23,13 @@ import { IconCaption } from '../IconCaption';
 import { StatusLabel } from '../StatusLabel';
 import { useBookingText } from '../useBookingText';
 
-export function UpcomingBookingCard({ booking, now }: { booking: Booking; now: number }): ReactElement {
+export function UpcomingBookingCard({
+  booking,
+  now,
+}: {
+  booking: Booking;
+  now: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatReminder, formatRelativeTime } = useBookingText(now);
   const isLargeText = useIsLargeText();
