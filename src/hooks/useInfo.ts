@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { InfoCredit, InfoItemOf, InfoKind } from '@/core/contract/info';
+import type { InfoCredit, InfoItem, InfoItemOf, InfoKind } from '@/core/contract/info';
 import { getStaleReason, type StaleReason } from '@/core/info/freshness';
 import type { Instant } from '@/core/time';
 
@@ -12,16 +12,18 @@ import { useDriver } from './useServices';
 
 const EMPTY_LIST: readonly never[] = [];
 
-export interface Info<Kind extends InfoKind> {
+export interface Info<Kind extends InfoKind, Item = InfoItem> {
   kind: Kind;
   /** `failed` has no copy to show, and `unpublished` is a kind that the operator never imported. */
   status: 'loading' | 'failed' | 'unpublished' | 'ready';
-  items: readonly InfoItemOf<Kind>[];
+  items: readonly Item[];
   credits: readonly InfoCredit[];
   /** When the source was last read. */
   fetchedAt: Instant | null;
   /** Null for a fresh copy, and where there is none. */
   staleReason: StaleReason | null;
+  /** The time at which staleness was judged. It advances every few seconds. */
+  now: number;
   refresh(): Promise<void>;
 }
 
@@ -33,7 +35,7 @@ export function useCachedItems<Kind extends InfoKind>(kind: Kind): readonly Info
 }
 
 /** The items of `kind` and their age, refreshed on schedule while the calling screen is visible. */
-export function useInfo<Kind extends InfoKind>(kind: Kind): Info<Kind> {
+export function useInfo<Kind extends InfoKind>(kind: Kind): Info<Kind, InfoItemOf<Kind>> {
   const list = useDriver().info.lists[kind];
   const items = useCachedItems(kind);
   const { header, isCacheRead, hasFetchFailed } = useStore(list);
@@ -47,6 +49,7 @@ export function useInfo<Kind extends InfoKind>(kind: Kind): Info<Kind> {
     credits: EMPTY_LIST,
     fetchedAt: null,
     staleReason: null,
+    now,
     refresh: list.poller.poll,
   };
   if (!header || items === EMPTY_LIST) {

@@ -1,9 +1,9 @@
 import type { Alert } from '../contract/alerts';
 import type { Instant } from '../time';
 
-/** The route of the alert's list, which names the item that raised it. */
-export function getAlertPath({ path, itemId }: Alert): string {
-  return itemId === null ? path : `${path}?item=${encodeURIComponent(itemId)}`;
+/** The route of an alert's list, with the parameter that makes the list lead with that alert. */
+export function getAlertPath(alertId: string, path: string): string {
+  return `${path.split('?')[0]}?alert=${alertId}`;
 }
 
 /** Whether the app notifies of a fetched alert itself. `subscribedAt` is absent for a topic that is off. */

@@ -42,13 +42,14 @@ export function findFlightsInWindow(flights: readonly Flight[], window: TimeWind
   return sortByKeys(matches, (flight) => [getArrivalAt(flight)]);
 }
 
-/** Leaves out cancelled flights, and delayed ones that have no new time. */
+/** False for a cancelled flight, and for a delayed one that has no new time. */
+export function hasArrivalTime({ status, estimatedAt }: Flight): boolean {
+  return status !== 'cancelled' && (status !== 'delayed' || estimatedAt !== null);
+}
+
 export function countArrivals(flights: readonly Flight[], window: TimeWindow): number {
   return flights.filter(
-    (flight) =>
-      isInPeriod(getArrivalAt(flight), window) &&
-      flight.status !== 'cancelled' &&
-      (flight.status !== 'delayed' || flight.estimatedAt !== null),
+    (flight) => hasArrivalTime(flight) && isInPeriod(getArrivalAt(flight), window),
   ).length;
 }
 
@@ -69,7 +70,10 @@ export function countArrivalsByHalfHour(
  * digits alone, the start of a number, the origin. Recent and coming arrivals are listed first.
  */
 export function searchFlights(flights: readonly Flight[], query: string, now: number): Flight[] {
-  const text = normalizeFlightNumber(query) ?? query.normalize('NFKC').trim().toUpperCase();
+  // `CX 00` is on its way to `CX 005`, so it stands for the airline alone.
+  const text =
+    normalizeFlightNumber(query)?.replace(/^(..)0$/, '$1') ??
+    query.normalize('NFKC').trim().toUpperCase();
   const digits = text.replace(/^0+/, '');
   const filterByNumber = (isMatch: (flightNo: string) => boolean): Flight[] =>
     flights.filter((flight) => flight.flightNos.some(isMatch));
@@ -77,7 +81,7 @@ export function searchFlights(flights: readonly Flight[], query: string, now: nu
   const matches = [
     filterByNumber((flightNo) => flightNo === text),
     filterByNumber((flightNo) => flightNo.slice(2) === digits),
-    filterByNumber((flightNo) => flightNo.startsWith(text)),
+    filterByNumber((flightNo) => flightNo.startsWith(text) || flightNo.startsWith(digits, 2)),
     filterByOrigin(flights, query),
   ].find((candidates) => candidates.length > 0);
 

@@ -57,7 +57,13 @@ export async function openAlerts(
         shownAlertIds: [...current.shownAlertIds, alertId].slice(-MAX_SHOWN_ID_COUNT),
       }));
       await notifications.setChannel({ id: topic, name: i18n.t(`alerts.topics.${topic}`) });
-      await notifications.show({ id: `alert:${alertId}`, channelId: topic, title, body, path });
+      await notifications.show({
+        id: `alert:${alertId}`,
+        channelId: topic,
+        title,
+        body,
+        path: getAlertPath(alertId, path),
+      });
     });
   }
 
@@ -81,7 +87,7 @@ export async function openAlerts(
         topic: alert.topic,
         title: pickText(alert.title, locale),
         body: pickText(alert.body, locale),
-        path: getAlertPath(alert),
+        path: alert.path,
       });
     }
     return true;

@@ -16,6 +16,8 @@ export interface InfoServices {
   settings: StoredValue<InfoSettings>;
   alerts: Alerts;
   positionTracker: PositionTracker;
+  /** Fetches every list and the alerts. Never rejects. */
+  refreshAll(): Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -56,6 +58,8 @@ export async function openInfoServices(context: DriverContext): Promise<InfoServ
     settings,
     alerts,
     positionTracker,
+    refreshAll: () =>
+      Promise.all([alerts, ...Object.values(lists)].map(({ poller }) => poller.poll())),
     close: async () => cleanups.forEach((cleanUp) => cleanUp()),
   };
 }

@@ -1,0 +1,59 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CardKind, InfoCredit } from '@/core/contract/info';
+import { useFormats } from '@/hooks/useFormats';
+import type { Info } from '@/hooks/useInfo';
+import { Notice } from '@/ui/components/Notice';
+import { Typography } from '@/ui/components/Typography';
+import { gap } from '@/ui/theme';
+
+import { UpdatedLine } from '../UpdatedLine';
+import { useInfoFormats } from '../useInfoFormats';
+import { useOpenedAlert } from './useOpenedAlert';
+
+/** A list's age, why it is stale, and the alert that opened it unless an item says the same. */
+export function ListPreamble({ info }: { info: Info<CardKind> }): ReactElement {
+  const { t } = useTranslation();
+  const { localize, formatDatedTime } = useInfoFormats();
+  const alert = useOpenedAlert();
+  const alertLines = alert && [
+    `${formatDatedTime(alert.createdAt, info.now)} ${localize(alert.title)}`,
+    localize(alert.body),
+  ];
+  return (
+    <>
+      <UpdatedLine info={info} />
+      {info.staleReason && (
+        <Typography variant="caption" color="caution">
+          {t(`info.staleReasons.${info.staleReason}`)}
+        </Typography>
+      )}
+      {alertLines && !info.items.some(({ id }) => id === alert.itemId) && (
+        <Notice icon={BellRing} message={alertLines.join('\n').trim()} />
+      )}
+    </>
+  );
+}
+
+export function SourceCredits({
+  credits,
+}: {
+  credits: readonly InfoCredit[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate } = useFormats();
+  const { localize } = useInfoFormats();
+  if (credits.length === 0) return null;
+  const lines = credits.map(({ name, asOf }) =>
+    asOf
+      ? t('info.sourceAsOf', { name: localize(name), date: formatDate(asOf) })
+      : t('info.source', { name: localize(name) }),
+  );
+  return (
+    <Typography variant="caption" color="quiet" style={{ marginTop: gap.sm }}>
+      {lines.join('\n')}
+    </Typography>
+  );
+}
