@@ -4,12 +4,18 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { corner, gap, usePalette } from '@/ui/theme';
 
+import { Tappable } from './Tappable';
 import { Typography } from './Typography';
 
 const MIN_BAR_HEIGHT = 2;
+/** With more bars than this, the gaps narrow. */
+const MAX_WIDE_BAR_COUNT = 8;
+/** With more caption characters than this in all, large text would not fit a 320 dp screen. */
+const MAX_SCALABLE_CAPTION_LENGTH = 14;
 
 export interface Bar {
   key: string;
+  /** A negative value is drawn below the zero line. */
   value: number;
   /** Drawn under the bar. */
   caption?: string;
@@ -18,37 +24,97 @@ export interface Bar {
   isHighlighted?: boolean;
 }
 
-export function BarChart({ bars, height }: { bars: Bar[]; height: number }): ReactElement {
+interface BarChartProps {
+  bars: Bar[];
+  height: number;
+  /** Makes each bar's whole column a button. */
+  onPressBar?(key: string): void;
+}
+
+interface Scale {
+  height: number;
+  zeroY: number;
+  pixelsPerUnit: number;
+}
+
+function fitScale(bars: Bar[], height: number): Scale {
+  const values = bars.map((bar) => bar.value);
+  const maxGain = Math.max(1, ...values);
+  const maxLoss = -Math.min(0, ...values);
+  // Each side of the zero line that has bars keeps room for the shortest bar.
+  const reservedHeight = MIN_BAR_HEIGHT * (maxLoss > 0 ? 2 : 1);
+  const pixelsPerUnit = (height - reservedHeight) / (maxGain + maxLoss);
+  return { height, zeroY: MIN_BAR_HEIGHT + maxGain * pixelsPerUnit, pixelsPerUnit };
+}
+
+function BarShape({ bar, scale }: { bar: Bar; scale: Scale }): ReactElement {
   const palette = usePalette();
-  const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
+  const isLoss = bar.value < 0;
+  const barHeight = MIN_BAR_HEIGHT + Math.abs(bar.value) * scale.pixelsPerUnit;
+  const gainFill = bar.isHighlighted ? palette.accent : palette.line;
   return (
-    <View style={styles.chart}>
-      {bars.map(({ key, value, caption, description, isHighlighted }) => {
-        const barHeight = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * height);
-        return (
-          <View key={key} role="img" accessible aria-label={description} style={styles.column}>
-            <Svg width="100%" height={height}>
-              <Rect
-                y={height - barHeight}
-                width="100%"
-                height={barHeight}
-                rx={Math.min(corner.tag, barHeight / 2)}
-                fill={isHighlighted ? palette.accent : palette.line}
-              />
-            </Svg>
-            {caption ? (
-              <Typography variant="caption" color="quiet" align="center" maxScale={1.3}>
-                {caption}
-              </Typography>
-            ) : null}
-          </View>
-        );
-      })}
+    <Svg width="100%" height={scale.height}>
+      <Rect
+        y={isLoss ? scale.zeroY : scale.zeroY - barHeight}
+        width="100%"
+        height={barHeight}
+        rx={Math.min(corner.tag, barHeight / 2)}
+        fill={isLoss ? palette.loss : gainFill}
+        fillOpacity={isLoss && !bar.isHighlighted ? 0.55 : 1}
+      />
+    </Svg>
+  );
+}
+
+export function BarChart({ bars, height, onPressBar }: BarChartProps): ReactElement {
+  const palette = usePalette();
+  const scale = fitScale(bars, height);
+  const barInset = (bars.length > MAX_WIDE_BAR_COUNT ? gap.xs : gap.sm) / 2;
+  const captionLength = bars.map((bar) => bar.caption ?? '').join('').length;
+
+  function renderColumn(bar: Bar): ReactElement {
+    const columnProps = { 'aria-label': bar.description, style: styles.column };
+    const isEmphasised = onPressBar && bar.isHighlighted;
+    const content = (
+      <>
+        <View style={{ paddingHorizontal: barInset }}>
+          <BarShape bar={bar} scale={scale} />
+        </View>
+        {bar.caption ? (
+          <Typography
+            variant={isEmphasised ? 'captionStrong' : 'caption'}
+            color={isEmphasised ? 'ink' : 'quiet'}
+            align="center"
+            maxScale={captionLength > MAX_SCALABLE_CAPTION_LENGTH ? 1 : 1.3}
+          >
+            {bar.caption}
+          </Typography>
+        ) : null}
+      </>
+    );
+    return onPressBar ? (
+      <Tappable key={bar.key} {...columnProps} onPress={() => onPressBar(bar.key)}>
+        {content}
+      </Tappable>
+    ) : (
+      <View key={bar.key} {...columnProps} role="img" accessible>
+        {content}
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.chart, { marginHorizontal: -barInset }]}>
+      {bars.some((bar) => bar.value < 0) && (
+        <View style={[styles.zeroLine, { top: scale.zeroY, backgroundColor: palette.quiet }]} />
+      )}
+      {bars.map(renderColumn)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: gap.sm },
-  column: { flex: 1, gap: gap.xs },
+  chart: { flexDirection: 'row' },
+  column: { flex: 1, minWidth: 0, justifyContent: 'flex-start', gap: gap.xs },
+  zeroLine: { position: 'absolute', left: 0, right: 0, height: 1 },
 });

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import { buildOverview, type Overview } from '@/core/books/overview';
+import { getPeriod, type Period } from '@/core/periods';
+import { toMillis } from '@/core/time';
+import { LAUNCH_WINDOW_MS } from '@/db/entries';
+import { useRecords } from '@/hooks/useServices';
+
+/**
+ * Null until the shifts of `period` and of the period before are in memory. For the current week
+ * they always are, so it does not wait for the history.
+ */
+export function useOverview(period: Period, now: number): Overview | null {
+  const shifts = useRecords((state) => state.shifts);
+  const previous = getPeriod(period.unit, period.startAt, -1);
+  const isInLaunchWindow = toMillis(previous.startAt) > now - LAUNCH_WINDOW_MS;
+  const isLoaded = useRecords((state) => isInLaunchWindow || state.history === 'loaded');
+  return useMemo(
+    () => (isLoaded ? buildOverview(shifts, period, now) : null),
+    [isLoaded, shifts, period, now],
+  );
+}
