@@ -23,7 +23,9 @@ export default function ExportRoute(): ReactElement {
   const now = useNow();
   const params = paramsSchema.safeParse(useLocalSearchParams()).data;
   const period = getPeriod(params?.unit ?? 'taxYear', params?.startAt ?? now);
-  const [format, setFormat] = useState<(typeof FORMATS)[number]>(period.unit === 'taxYear' ? 'pdf' : 'csv');
+  const [format, setFormat] = useState<(typeof FORMATS)[number]>(
+    period.unit === 'taxYear' ? 'pdf' : 'csv',
+  );
   const Form = format === 'csv' ? CsvExportForm : TaxSummaryForm;
 
   return (

@@ -32,10 +32,19 @@ export default function ShiftListRoute(): ReactElement {
         />
       }
       footer={
-        <ActionButton icon={Plus} label={t('shifts.addPast')} onPress={() => router.navigate('/shift/new')} />
+        <ActionButton
+          icon={Plus}
+          label={t('shifts.addPast')}
+          onPress={() => router.navigate('/shift/new')}
+        />
       }
     >
-      <ShiftList period={period} now={now} workingDayTime={workingDayTime} onChangePeriod={setPeriod} />
+      <ShiftList
+        period={period}
+        now={now}
+        workingDayTime={workingDayTime}
+        onChangePeriod={setPeriod}
+      />
     </Page>
   );
 }

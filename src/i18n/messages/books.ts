@@ -30,7 +30,11 @@ export const books = defineMessages({
       month: 'this time last month',
       taxYear: 'this time last year',
     },
-    wholeBaselines: { week: 'the week before', month: 'the month before', taxYear: 'the year before' },
+    wholeBaselines: {
+      week: 'the week before',
+      month: 'the month before',
+      taxYear: 'the year before',
+    },
   },
   zh: {
     taxYear: '課稅年度',

@@ -16,7 +16,8 @@ export const exporting = defineMessages({
     sharePdf: 'Share PDF',
     everything: 'Export all my records',
     preparing: 'Preparing…',
-    failed: 'The file could not be made. Your records are safe. Free some storage space, then try again.',
+    failed:
+      'The file could not be made. Your records are safe. Free some storage space, then try again.',
     incomplete:
       'Some of your records may not have reached this phone yet. Connect to the internet, then try again.',
     exportPartial: 'Export only what is here',

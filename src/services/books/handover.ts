@@ -21,7 +21,11 @@ interface HandoverSheet {
   sections: { total: HandoverLine; lines: HandoverLine[] }[];
 }
 
-export function buildHandoverSheet(shift: Shift, now: number, { t, language }: I18n): HandoverSheet {
+export function buildHandoverSheet(
+  shift: Shift,
+  now: number,
+  { t, language }: I18n,
+): HandoverSheet {
   const { formatDay, formatDuration } = getFormats(language);
   const totals = sumShifts([shift], now);
   const income = sumIncomeByMethod([shift]);
@@ -71,7 +75,10 @@ export function formatHandoverText(sheet: HandoverSheet): string {
   const formatLine = (line: HandoverLine): string => `${line.label}: ${formatHkd(line.amountHkd)}`;
   const paragraphs = [
     [`*${sheet.title}*`, ...sheet.subtitles],
-    ...sheet.sections.map(({ total, lines }) => [`*${formatLine(total)}*`, ...lines.map(formatLine)]),
+    ...sheet.sections.map(({ total, lines }) => [
+      `*${formatLine(total)}*`,
+      ...lines.map(formatLine),
+    ]),
   ];
   return paragraphs.map((lines) => lines.join('\n')).join('\n\n');
 }

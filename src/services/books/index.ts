@@ -10,7 +10,12 @@ import { openStoredValue, type StoredValue } from '@/db/storedValue';
 import { formatTaxYear } from '@/i18n/periodNames';
 
 import type { DriverContext } from '../context';
-import { formatBookingsCsv, formatProfileCsv, formatShiftsCsv, formatVehiclesCsv } from './csvTables';
+import {
+  formatBookingsCsv,
+  formatProfileCsv,
+  formatShiftsCsv,
+  formatVehiclesCsv,
+} from './csvTables';
 import { renderTaxSummary } from './taxSummary';
 
 export interface ExportOptions {
@@ -35,7 +40,12 @@ function buildBaseName(subject: string, { isPartial }: ExportOptions): string {
 export async function openBooksServices(context: DriverContext): Promise<BooksServices> {
   const { accountStorage, records, i18n } = context;
   const { clock, fileSharing } = context.ports;
-  const goal = await openStoredValue(accountStorage, 'monthlyGoal', monthlyGoalSchema.nullable(), null);
+  const goal = await openStoredValue(
+    accountStorage,
+    'monthlyGoal',
+    monthlyGoalSchema.nullable(),
+    null,
+  );
 
   async function readRecords(): Promise<RecordState> {
     await records.loadHistory();
@@ -61,7 +71,10 @@ export async function openBooksServices(context: DriverContext): Promise<BooksSe
       const taxYear = buildOverview(shifts, period, now);
       await fileSharing.sharePdf(
         buildBaseName(`tax-year-${formatTaxYear(period).replace('/', '-')}`, options),
-        renderTaxSummary({ taxYear, driverName: profile?.displayName ?? '', now, ...options }, i18n),
+        renderTaxSummary(
+          { taxYear, driverName: profile?.displayName ?? '', now, ...options },
+          i18n,
+        ),
       );
     },
 

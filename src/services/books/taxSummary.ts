@@ -32,7 +32,10 @@ function renderTables(taxYear: Overview, { t, language }: I18n): string[] {
       heading,
       [t('taxSummary.month'), ...headers],
       [
-        ...taxYear.subperiods.map((month) => [formatMonth(month.period.startAt), ...listCells(month)]),
+        ...taxYear.subperiods.map((month) => [
+          formatMonth(month.period.startAt),
+          ...listCells(month),
+        ]),
         [t('taxSummary.total'), ...listCells(taxYear)],
       ],
     );
@@ -40,7 +43,13 @@ function renderTables(taxYear: Overview, { t, language }: I18n): string[] {
   return [
     renderMonthlyTable(
       t('taxSummary.byMonth'),
-      [t('taxSummary.shifts'), t('shifts.hours'), t('shifts.income'), t('shifts.expenses'), t('shifts.net')],
+      [
+        t('taxSummary.shifts'),
+        t('shifts.hours'),
+        t('shifts.income'),
+        t('shifts.expenses'),
+        t('shifts.net'),
+      ],
       ({ shifts, totals }) => [
         String(shifts.length),
         (totals.durationMs / HOUR_MS).toFixed(1),

@@ -66,7 +66,11 @@ export function BestHoursReport(): ReactElement {
         <Typography color="quiet">{t('bestHours.wholeWeek')}</Typography>
         {isLargeText ? (
           weekdays.map(({ name }, weekdayIndex) => (
-            <WeekdayHours key={name} name={name} slots={slots.filter((slot) => slot.weekdayIndex === weekdayIndex)} />
+            <WeekdayHours
+              key={name}
+              name={name}
+              slots={slots.filter((slot) => slot.weekdayIndex === weekdayIndex)}
+            />
           ))
         ) : (
           <HourHeatMap slots={slots} />

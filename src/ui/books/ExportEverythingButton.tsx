@@ -8,5 +8,11 @@ import { ExportButton } from './ExportButton';
 export function ExportEverythingButton(): ReactElement {
   const { t } = useTranslation();
   const { books } = useDriver();
-  return <ExportButton variant="secondary" label={t('exporting.everything')} onExport={books.shareArchive} />;
+  return (
+    <ExportButton
+      variant="secondary"
+      label={t('exporting.everything')}
+      onExport={books.shareArchive}
+    />
+  );
 }

@@ -28,7 +28,10 @@ interface ExportPreviewProps {
 /** The totals that the file will hold, and the button that shares it. */
 function ExportPreview({ range, now, ...buttonProps }: ExportPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const shifts = selectShiftsInPeriod(useRecords((state) => state.shifts), range);
+  const shifts = selectShiftsInPeriod(
+    useRecords((state) => state.shifts),
+    range,
+  );
   const totals = sumShifts(shifts, now);
   return (
     <>
@@ -73,7 +76,12 @@ export function CsvExportForm({ initialPeriod, now }: ExportFormProps): ReactEle
     <>
       <Typography color="quiet">{t('exporting.csvDescription')}</Typography>
       <Columns>
-        <DateTimeInput isDateOnly label={t('exporting.from')} value={firstDayAt} onChange={setFirstDayAt} />
+        <DateTimeInput
+          isDateOnly
+          label={t('exporting.from')}
+          value={firstDayAt}
+          onChange={setFirstDayAt}
+        />
         <DateTimeInput
           isDateOnly
           label={t('exporting.to')}

@@ -25,12 +25,19 @@ interface GoalCardProps {
   workingDayTime: number;
 }
 
-function GoalSummary({ goal, monthShifts, workingDayTime }: GoalCardProps & { goal: MonthlyGoal }): ReactElement {
+function GoalSummary({
+  goal,
+  monthShifts,
+  workingDayTime,
+}: GoalCardProps & { goal: MonthlyGoal }): ReactElement {
   const { t } = useTranslation();
   const progress = getGoalProgress(goal, monthShifts, workingDayTime);
   const isReached = progress.shortfallHkd === 0;
   // Rounded down, so that 100% is shown only for a goal that is reached.
-  const percent = Math.max(0, Math.floor((100 * toTenths(progress.netHkd)) / toTenths(goal.netHkd)));
+  const percent = Math.max(
+    0,
+    Math.floor((100 * toTenths(progress.netHkd)) / toTenths(goal.netHkd)),
+  );
 
   function describeProgress(): string {
     if (isReached) return t('goal.reached', { net: formatHkd(progress.netHkd) });
@@ -47,7 +54,9 @@ function GoalSummary({ goal, monthShifts, workingDayTime }: GoalCardProps & { go
     <Card style={styles.card}>
       <Inline>
         <Inline spread wrap style={styles.heading}>
-          <Typography variant="strong">{t('goal.heading', { amount: formatHkd(goal.netHkd) })}</Typography>
+          <Typography variant="strong">
+            {t('goal.heading', { amount: formatHkd(goal.netHkd) })}
+          </Typography>
           <Typography variant="figureSmall">{`${percent}%`}</Typography>
         </Inline>
         <Glyph icon={Pencil} color="link" size={18} />
@@ -66,11 +75,20 @@ export function GoalCard(props: GoalCardProps): ReactElement {
   return (
     <>
       {goal ? (
-        <Tappable testID="goal-card" accessibilityHint={t('common.edit')} onPress={() => setIsEditing(true)}>
+        <Tappable
+          testID="goal-card"
+          accessibilityHint={t('common.edit')}
+          onPress={() => setIsEditing(true)}
+        >
           <GoalSummary goal={goal} {...props} />
         </Tappable>
       ) : (
-        <ActionButton variant="secondary" icon={Target} label={t('goal.set')} onPress={() => setIsEditing(true)} />
+        <ActionButton
+          variant="secondary"
+          icon={Target}
+          label={t('goal.set')}
+          onPress={() => setIsEditing(true)}
+        />
       )}
       {isEditing && <GoalDialog goal={goal} onClose={() => setIsEditing(false)} />}
     </>

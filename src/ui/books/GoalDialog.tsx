@@ -24,7 +24,9 @@ export function GoalDialog({ goal, onClose }: GoalDialogProps): ReactElement {
   const { books } = useDriver();
   const getSaveErrorMessage = useSaveErrorMessage();
   const [amountText, setAmountText] = useState(String(goal?.netHkd ?? ''));
-  const [shiftsPerWeek, setShiftsPerWeek] = useState(goal?.shiftsPerWeek ?? DEFAULT_SHIFTS_PER_WEEK);
+  const [shiftsPerWeek, setShiftsPerWeek] = useState(
+    goal?.shiftsPerWeek ?? DEFAULT_SHIFTS_PER_WEEK,
+  );
   const [error, setError] = useState<string>();
 
   const storeGoal = useAction(
@@ -58,11 +60,20 @@ export function GoalDialog({ goal, onClose }: GoalDialogProps): ReactElement {
         onChange={setShiftsPerWeek}
       />
       <Columns>
-        <ActionButton variant="secondary" label={t('common.cancel')} onPress={onClose} style={styles.cancel} />
+        <ActionButton
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onClose}
+          style={styles.cancel}
+        />
         <ActionButton label={t('common.save')} onPress={saveGoal} isBusy={storeGoal.isBusy} />
       </Columns>
       {goal && (
-        <ActionButton variant="danger" label={t('goal.remove')} onPress={() => storeGoal.run(null)} />
+        <ActionButton
+          variant="danger"
+          label={t('goal.remove')}
+          onPress={() => storeGoal.run(null)}
+        />
       )}
     </Dialog>
   );

@@ -48,8 +48,18 @@ function HandoverDialog({ shift, onClose }: { shift: Shift; onClose(): void }): 
       ))}
       {hasFailed && <Notice message={t('handover.shareFailed')} />}
       <Columns>
-        <ActionButton variant="secondary" label={t('common.close')} onPress={onClose} style={styles.close} />
-        <ActionButton icon={Share} label={t('handover.share')} onPress={shareSheet.run} isBusy={shareSheet.isBusy} />
+        <ActionButton
+          variant="secondary"
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.close}
+        />
+        <ActionButton
+          icon={Share}
+          label={t('handover.share')}
+          onPress={shareSheet.run}
+          isBusy={shareSheet.isBusy}
+        />
       </Columns>
     </Dialog>
   );

@@ -18,7 +18,9 @@ export function HourHeatMap({ slots }: { slots: HourSlot[] }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const weekdays = useWeekdayNames();
-  const hours = [...new Set(slots.map((slot) => slot.hour))].sort((first, second) => first - second);
+  const hours = [...new Set(slots.map((slot) => slot.hour))].sort(
+    (first, second) => first - second,
+  );
 
   function renderCell(hour: number, weekdayIndex: number, weekdayName: string): ReactElement {
     const slot = slots.find((other) => other.hour === hour && other.weekdayIndex === weekdayIndex);
@@ -60,7 +62,10 @@ export function HourHeatMap({ slots }: { slots: HourSlot[] }): ReactElement {
         ))}
       </View>
       {hours.map((hour, index) => (
-        <View key={hour} style={[styles.row, index > 0 && hours[index - 1] !== hour - 1 && styles.afterGap]}>
+        <View
+          key={hour}
+          style={[styles.row, index > 0 && hours[index - 1] !== hour - 1 && styles.afterGap]}
+        >
           <Typography aria-hidden variant="caption" color="quiet" maxScale={1} style={styles.hour}>
             {formatHour(hour)}
           </Typography>
@@ -72,7 +77,10 @@ export function HourHeatMap({ slots }: { slots: HourSlot[] }): ReactElement {
           {t('bestHours.quieter')}
         </Typography>
         {QUARTILE_ALPHAS.map((alpha) => (
-          <View key={alpha} style={[styles.swatch, { backgroundColor: `${palette.accent}${alpha}` }]} />
+          <View
+            key={alpha}
+            style={[styles.swatch, { backgroundColor: `${palette.accent}${alpha}` }]}
+          />
         ))}
         <Typography variant="caption" color="quiet">
           {t('bestHours.busier')}
@@ -87,7 +95,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   afterGap: { marginTop: gap.md },
   hour: { width: 42, flexShrink: 0 },
-  cell: { flex: 1, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: corner.tag },
+  cell: {
+    flex: 1,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.tag,
+  },
   rate: { fontFamily: FIGURE_FONT },
   legend: { justifyContent: 'flex-end', columnGap: gap.xs, marginTop: gap.sm },
   swatch: { width: 20, height: 14, borderRadius: corner.tag / 2 },

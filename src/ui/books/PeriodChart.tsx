@@ -39,15 +39,13 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
     return `${netText} · ${t('books.shiftCount', { count: shifts.length })}`;
   }
 
-  const bars = subperiods.map(
-    (subperiod): Bar => ({
-      key: subperiod.period.startAt,
-      value: subperiod.totals.netHkd,
-      caption: formatPeriodCaption(subperiod.period, i18n.language),
-      description: `${formatPeriodName(subperiod.period, now, i18n)}, ${describeTotals(subperiod)}`,
-      isHighlighted: subperiod === highlighted,
-    }),
-  );
+  const bars = subperiods.map((subperiod): Bar => ({
+    key: subperiod.period.startAt,
+    value: subperiod.totals.netHkd,
+    caption: formatPeriodCaption(subperiod.period, i18n.language),
+    description: `${formatPeriodName(subperiod.period, now, i18n)}, ${describeTotals(subperiod)}`,
+    isHighlighted: subperiod === highlighted,
+  }));
 
   return (
     <>
@@ -68,7 +66,9 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
             <ActionButton
               variant="link"
               label={t('books.openPeriod')}
-              onPress={() => onChangePeriod(getPeriod(selected.period.unit, selected.period.startAt))}
+              onPress={() =>
+                onChangePeriod(getPeriod(selected.period.unit, selected.period.startAt))
+              }
             />
           )}
           <RoundButton icon={X} label={t('books.showAll')} onPress={() => onSelect(null)} />

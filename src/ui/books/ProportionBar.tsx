@@ -20,7 +20,12 @@ export function ProportionBar({ fraction, color }: ProportionBarProps): ReactEle
     <View aria-hidden>
       <Svg width="100%" height={HEIGHT}>
         <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={palette.key} />
-        <Rect width={`${percent.toFixed(1)}%`} height={HEIGHT} rx={HEIGHT / 2} fill={palette[color]} />
+        <Rect
+          width={`${percent.toFixed(1)}%`}
+          height={HEIGHT}
+          rx={HEIGHT / 2}
+          fill={palette[color]}
+        />
       </Svg>
     </View>
   );

@@ -105,7 +105,11 @@ export function ShiftDay({ shifts, now, isFirst, isLast }: ShiftDayProps): React
 
 const styles = StyleSheet.create({
   day: { paddingHorizontal: gap.lg },
-  first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card, paddingTop: gap.xs },
+  first: {
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+    paddingTop: gap.xs,
+  },
   last: {
     borderBottomLeftRadius: corner.card,
     borderBottomRightRadius: corner.card,

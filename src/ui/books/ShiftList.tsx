@@ -22,10 +22,17 @@ import { useOverview } from './useOverview';
 
 function EmptyPeriod(): ReactElement {
   const { t } = useTranslation();
-  const isDownloading = useStore(useDriver().sync, (state) => state.isRestoring && !state.hasFailed);
+  const isDownloading = useStore(
+    useDriver().sync,
+    (state) => state.isRestoring && !state.hasFailed,
+  );
   if (isDownloading) return <Spinner />;
   return (
-    <BlankSlate icon={NotebookText} title={t('shifts.emptyTitle')} message={t('shifts.emptyMessage')} />
+    <BlankSlate
+      icon={NotebookText}
+      title={t('shifts.emptyTitle')}
+      message={t('shifts.emptyMessage')}
+    />
   );
 }
 
@@ -37,7 +44,12 @@ interface ShiftListProps {
 }
 
 /** A period's overview, then its shifts by day. Selecting a bar narrows the shifts to that bar. */
-export function ShiftList({ period, now, workingDayTime, onChangePeriod }: ShiftListProps): ReactElement {
+export function ShiftList({
+  period,
+  now,
+  workingDayTime,
+  onChangePeriod,
+}: ShiftListProps): ReactElement {
   const { t } = useTranslation();
   const [selectedStartAt, setSelectedStartAt] = useState<Instant | null>(null);
   const overview = useOverview(period, now);
@@ -86,7 +98,12 @@ export function ShiftList({ period, now, workingDayTime, onChangePeriod }: Shift
       data={days}
       keyExtractor={([shift]) => formatIsoDate(shift.startAt)}
       renderItem={({ item, index }) => (
-        <ShiftDay shifts={item} now={now} isFirst={index === 0} isLast={index === days.length - 1} />
+        <ShiftDay
+          shifts={item}
+          now={now}
+          isFirst={index === 0}
+          isLast={index === days.length - 1}
+        />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={overview ? <EmptyPeriod /> : undefined}

@@ -8,7 +8,7 @@ import { useRecords } from '@/hooks/useServices';
 
 /**
  * Null until the shifts of `period` and of the period before are in memory. For the current week
- * they always are, so it does not wait for the history.
+ * and month they always are, so those do not wait for the history.
  */
 export function useOverview(period: Period, now: number): Overview | null {
   const shifts = useRecords((state) => state.shifts);

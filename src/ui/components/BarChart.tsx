@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { corner, gap, usePalette } from '@/ui/theme';
 
 import { Tappable } from './Tappable';
-import { Typography } from './Typography';
+import { Typography, useFontStyle } from './Typography';
 
 const MIN_BAR_HEIGHT = 2;
 /** With more bars than this, the gaps narrow. */
@@ -17,8 +17,10 @@ export interface Bar {
   key: string;
   /** A negative value is drawn below the zero line. */
   value: number;
-  /** Drawn under the bar. */
+  /** Drawn under the bar, on one line that may be wider than the bar. */
   caption?: string;
+  /** Drawn just above the bar. */
+  valueLabel?: string;
   /** Read by screen readers: what the bar stands for, and its value. */
   description: string;
   isHighlighted?: boolean;
@@ -47,22 +49,46 @@ function fitScale(bars: Bar[], height: number): Scale {
   return { height, zeroY: MIN_BAR_HEIGHT + maxGain * pixelsPerUnit, pixelsPerUnit };
 }
 
+function measureBar({ value }: Bar, scale: Scale): { y: number; height: number } {
+  const height = MIN_BAR_HEIGHT + Math.abs(value) * scale.pixelsPerUnit;
+  return { y: value < 0 ? scale.zeroY : scale.zeroY - height, height };
+}
+
 function BarShape({ bar, scale }: { bar: Bar; scale: Scale }): ReactElement {
   const palette = usePalette();
   const isLoss = bar.value < 0;
-  const barHeight = MIN_BAR_HEIGHT + Math.abs(bar.value) * scale.pixelsPerUnit;
+  const { y, height } = measureBar(bar, scale);
   const gainFill = bar.isHighlighted ? palette.accent : palette.line;
   return (
     <Svg width="100%" height={scale.height}>
       <Rect
-        y={isLoss ? scale.zeroY : scale.zeroY - barHeight}
+        y={y}
         width="100%"
-        height={barHeight}
-        rx={Math.min(corner.tag, barHeight / 2)}
+        height={height}
+        rx={Math.min(corner.tag, height / 2)}
         fill={isLoss ? palette.loss : gainFill}
         fillOpacity={isLoss && !bar.isHighlighted ? 0.55 : 1}
       />
     </Svg>
+  );
+}
+
+interface BarLabelProps {
+  isEmphasised?: boolean;
+  maxScale: number;
+}
+
+function BarLabel({ isEmphasised, ...textProps }: PropsWithChildren<BarLabelProps>): ReactElement {
+  return (
+    <View style={styles.label}>
+      <Typography
+        {...textProps}
+        variant={isEmphasised ? 'captionStrong' : 'caption'}
+        color={isEmphasised ? 'ink' : 'quiet'}
+        align="center"
+        numberOfLines={1}
+      />
+    </View>
   );
 }
 
@@ -71,24 +97,28 @@ export function BarChart({ bars, height, onPressBar }: BarChartProps): ReactElem
   const scale = fitScale(bars, height);
   const barInset = (bars.length > MAX_WIDE_BAR_COUNT ? gap.xs : gap.sm) / 2;
   const captionLength = bars.map((bar) => bar.caption ?? '').join('').length;
+  const maxScale = captionLength > MAX_SCALABLE_CAPTION_LENGTH ? 1 : 1.3;
+  const { lineHeight = 0 } = useFontStyle('caption', maxScale);
+  const valueLabelHeight = bars.some((bar) => bar.valueLabel) ? lineHeight : 0;
 
   function renderColumn(bar: Bar): ReactElement {
     const columnProps = { 'aria-label': bar.description, style: styles.column };
-    const isEmphasised = onPressBar && bar.isHighlighted;
     const content = (
       <>
-        <View style={{ paddingHorizontal: barInset }}>
+        <View style={{ paddingHorizontal: barInset, paddingTop: valueLabelHeight }}>
           <BarShape bar={bar} scale={scale} />
         </View>
+        {bar.valueLabel ? (
+          <View style={[styles.valueLabel, { top: measureBar(bar, scale).y }]}>
+            <BarLabel maxScale={maxScale} isEmphasised={bar.isHighlighted}>
+              {bar.valueLabel}
+            </BarLabel>
+          </View>
+        ) : null}
         {bar.caption ? (
-          <Typography
-            variant={isEmphasised ? 'captionStrong' : 'caption'}
-            color={isEmphasised ? 'ink' : 'quiet'}
-            align="center"
-            maxScale={captionLength > MAX_SCALABLE_CAPTION_LENGTH ? 1 : 1.3}
-          >
+          <BarLabel maxScale={maxScale} isEmphasised={onPressBar && bar.isHighlighted}>
             {bar.caption}
-          </Typography>
+          </BarLabel>
         ) : null}
       </>
     );
@@ -106,7 +136,12 @@ export function BarChart({ bars, height, onPressBar }: BarChartProps): ReactElem
   return (
     <View style={[styles.chart, { marginHorizontal: -barInset }]}>
       {bars.some((bar) => bar.value < 0) && (
-        <View style={[styles.zeroLine, { top: scale.zeroY, backgroundColor: palette.quiet }]} />
+        <View
+          style={[
+            styles.zeroLine,
+            { top: valueLabelHeight + scale.zeroY, backgroundColor: palette.quiet },
+          ]}
+        />
       )}
       {bars.map(renderColumn)}
     </View>
@@ -116,5 +151,7 @@ export function BarChart({ bars, height, onPressBar }: BarChartProps): ReactElem
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   column: { flex: 1, minWidth: 0, justifyContent: 'flex-start', gap: gap.xs },
+  label: { marginHorizontal: -gap.xl, pointerEvents: 'none' },
+  valueLabel: { position: 'absolute', left: 0, right: 0 },
   zeroLine: { position: 'absolute', left: 0, right: 0, height: 1 },
 });
