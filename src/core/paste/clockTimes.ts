@@ -12,11 +12,13 @@ export interface ClockMention {
   /** `digital` is 10:30 or 7.15, which may be on either clock. `spoken` is 七點. */
   notation: '24-hour' | 'digital' | 'spoken';
   isDoubtful: boolean;
+  isRangeStart: boolean;
 }
 
 const START = fragment`(?<![\d$+]|\d[:.,])`;
-const MERIDIEM = fragment` ?(?<meridiem>[ap])\.?m(?![a-z])\.?`;
+const MERIDIEM = fragment` ?(?<meridiem>[ap])(?:\.?m\.?|(?<=[:.]\d\d[ap]))(?![a-z])`;
 const RANGE_SIGN = fragment` ?(?:[-~至到]|to|till|until) ?`;
+const FRACTION_MINUTES: Partial<Record<string, number>> = { half: 30, quarter: 15 };
 const HOUR_NAMES = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
 /** Words that start with a numeral: 八點九龍站 is 8:00 at Kowloon Station, not 8:45. */
@@ -25,11 +27,11 @@ const NUMERAL_WORD = fragment`
   .[百千號折舊架部台輛]|.個(?!字)`;
 const SPOKEN_MINUTE = fragment`
   (?<vague>幾|多|零(?![一二三四五六七八九\d])|[差欠])|
-  [搭踏]?(?!${NUMERAL_WORD})(?:
+  (?:[搭踏]|過(?=.{1,3}分)| (?=半|[搭踏]|.{1,2}個字)[搭踏]?)?(?!${NUMERAL_WORD})(?:
     (?<half>半)|[正整]|(?<quarters>[一三])刻|
     (?<zero>零)?(?<minute>${SMALL_NUMBER})(?!\d)(?<unit> ?分|個字)?
   )|
-   (?: (?<spacedMinute>[0-5]\d)(?: ?分|(?= |$)))`;
+   (?: (?<spacedMinute>[0-5]\d)(?: ?分|(?= (?![a-z])|$)))`;
 
 const SPOKEN = pattern`
   ${START}(?!(?<=[早晚快慢遲晏多少平有])一點)(?:(?<rangeStart>${SMALL_NUMBER})[-~至到])?
@@ -39,17 +41,17 @@ const DIGITAL = pattern`
   (?<minute>\d\d)(?::\d\d)?(?![\d蚊折])(?:${MERIDIEM}| ?hrs?\b|分)?`;
 const HOUR_ONLY = pattern`
   ${START}(?:(?<rangeStart>\d{1,2})${RANGE_SIGN})?
-  (?<vague>(?:half|quarter|ten|five|twenty) (?:past |to )?)?
+  (?:(?<fraction>half|quarter) past |(?<vague>(?:half|quarter|ten|five|twenty) (?:past |to )?))?
   (?<hour>\d{1,2}|\b(?:${HOUR_NAMES.join('|')}))(?: (?<minute>[0-5]\d))?
-  (?:${MERIDIEM}| ?o'?clock|(?<=\bat \w{1,6})(?=$|[, ]{1,2}(?:from|at|to|please|pls)\b|[,.?])|
-    (?= ?${MASKS.date})(?<=(?:^|\bat |${MASKS.date} )\w{1,6}))`;
+  (?:${MERIDIEM}| ?o'?clock|(?<=\b(?:at|around) \w{1,6})(?=$|[, ]{1,2}(?:from|at|to|please|pls)\b|[,.?])|
+    (?<=${MASKS.date}\d\d?)(?= |$)|(?= ?${MASKS.date})(?<=(?:^|\bat |past |${MASKS.date} )\w{1,6}))`;
 const COMPACT = pattern`
   ${START}(?<![a-z])(?<hour>[0-2]?\d)(?<minute>[0-5]\d)(?![\d蚊號年]|元(?!朗)| ?(?:hkd|dollars))
   (?:${MERIDIEM}|(?<suffix> ?(?:hrs?|h)\b|時(?!代)))?`;
 
-const RANGE_GAP = pattern`^${RANGE_SIGN}$`;
+const RANGE_GAP = pattern`^${RANGE_SIGN}${MASKS.date}{0,3} ?$`;
 const CLOCK_CUE_BEFORE = pattern`
-  (?:^|[${MASKS.date}${MASKS.flight}]|\b(?:at|eta|etd)|@|時間)[ ,|)/]{0,3}$`;
+  (?:^|[${MASKS.date}${MASKS.flight}]|\b(?:at|eta|etd)|@|時間|\d{4} ?[-~至])[ ,|)/]{0,3}$`;
 const CLOCK_CUE_AFTER = pattern`^ ?(?:${MASKS.date}|到|出發|上車|接|落[機地]|起飛|降落|抵)`;
 const STREET_AFTER = pattern`^ (?:[a-z']+ ){1,3}(?:road|rd|street|st)\b`;
 const DATE_BEFORE = pattern`${MASKS.date} ?$`;
@@ -61,7 +63,7 @@ function parseHour(text: string): number {
 }
 
 function createMention(token: Token, notation: ClockMention['notation']): ClockMention | null {
-  const { rangeStart, hour: lastHour = '', minute, vague } = token.groups;
+  const { rangeStart, hour: lastHour = '', minute, vague, fraction } = token.groups;
   const hourText = rangeStart ?? lastHour;
   const hour = parseHour(hourText);
   if (hour > 24) return null;
@@ -70,10 +72,14 @@ function createMention(token: Token, notation: ClockMention['notation']): ClockM
   return {
     token,
     hour,
-    minute: vague || Number(minute) > 59 ? null : Number(minute ?? 0),
+    minute:
+      vague || Number(minute) > 59
+        ? null
+        : Number(minute ?? FRACTION_MINUTES[fraction?.toLowerCase() ?? ''] ?? 0),
     meridiem: hasMeridiem ? (letter === 'a' ? 'am' : 'pm') : null,
     notation: hour > 12 || /^[0零]/.test(hourText) ? '24-hour' : notation,
-    isDoubtful: rangeStart !== undefined,
+    isDoubtful: false,
+    isRangeStart: rangeStart !== undefined,
   };
 }
 
@@ -87,7 +93,10 @@ function parseSpokenMinute({ groups, source, before }: Token): number | null {
 
   const value = parseNumeral(minute);
   const isLiteral = Boolean(zero ?? unit) || value > 11 || /^\d\d$/.test(minute);
-  const minutes = /[搭踏字]/.test(source) || !isLiteral ? value * 5 : value;
+  const isDialPosition = /[搭踏字]/.test(source);
+  // 八点五, in Simplified characters, is 8:05 to a Mandarin speaker and 8:25 to a Cantonese one.
+  if (!isLiteral && !isDialPosition && source.includes('点')) return null;
+  const minutes = isDialPosition || !isLiteral ? value * 5 : value;
   return minutes < 60 ? minutes : null;
 }
 
@@ -100,7 +109,7 @@ function parseSpoken(token: Token): ClockMention | null {
   return {
     ...mention,
     minute: parseSpokenMinute(token),
-    isDoubtful: mention.isDoubtful || isUnclear,
+    isDoubtful: isUnclear,
   };
 }
 
@@ -116,13 +125,15 @@ function parseDigital(token: Token): ClockMention | null {
 }
 
 /** 0630 is always a time. 1200 may be a price and 630 a street number, so they need a cue. */
-function parseCompact(token: Token): ClockMention | null {
+function parseCompact(token: Token, isOnlyClock: boolean): ClockMention | null {
   const { hour = '', meridiem } = token.groups;
   if (hour.length === 1) {
     const isTime = meridiem ?? (DATE_BEFORE.test(token.before) && !STREET_AFTER.test(token.after));
     return isTime ? createMention(token, 'digital') : null;
   }
-  return hour.startsWith('0') || hasClockCue(token) ? createMention(token, '24-hour') : null;
+  const isLikelyPrice = !isOnlyClock && token.before === '' && token.after === '' && !token.label;
+  const isTime = hour.startsWith('0') || (hasClockCue(token) && !isLikelyPrice);
+  return isTime ? createMention(token, '24-hour') : null;
 }
 
 /** Reduces `14:00-18:00` to its start. */
@@ -131,8 +142,8 @@ function mergeRanges(scanner: Scanner, mentions: ClockMention[]): ClockMention[]
   for (const mention of mentions) {
     const previous = merged[merged.length - 1];
     const gap = { start: previous?.token.end ?? 0, end: mention.token.start };
-    if (previous && RANGE_GAP.test(scanner.getSource(gap))) {
-      previous.isDoubtful = true;
+    if (previous && RANGE_GAP.test(scanner.getText().slice(gap.start, gap.end))) {
+      previous.isRangeStart = true;
       if (previous.hour % 12 <= mention.hour % 12) previous.meridiem ??= mention.meridiem;
       scanner.maskSpans([gap]);
     } else {
@@ -144,10 +155,17 @@ function mergeRanges(scanner: Scanner, mentions: ClockMention[]): ClockMention[]
 
 export function readClockTimes(scanner: Scanner): ClockMention[] {
   const mentions = [
-    ...scanner.consume(DIGITAL, parseDigital),
-    ...scanner.consume(SPOKEN, parseSpoken),
-    ...scanner.consume(HOUR_ONLY, (token) => createMention(token, 'spoken')),
-    ...scanner.consume(COMPACT, parseCompact),
-  ].sort((left, right) => left.token.start - right.token.start);
-  return mergeRanges(scanner, mentions);
+    ...scanner.consume(DIGITAL, parseDigital, MASKS.clock),
+    ...scanner.consume(SPOKEN, parseSpoken, MASKS.clock),
+    ...scanner.consume(HOUR_ONLY, (token) => createMention(token, 'spoken'), MASKS.clock),
+  ];
+  const isOnlyClock = mentions.length === 0;
+  mentions.push(
+    ...scanner.consume(COMPACT, (token) => parseCompact(token, isOnlyClock), MASKS.clock),
+  );
+  mentions.sort((left, right) => left.token.start - right.token.start);
+  return mergeRanges(scanner, mentions).map((mention) => ({
+    ...mention,
+    token: { ...mention.token, ...scanner.getContext(mention.token) },
+  }));
 }

@@ -17,30 +17,35 @@ export type DayPeriod = keyof typeof PERIOD_HOURS;
 
 export interface PeriodMention extends Span {
   period: DayPeriod;
+  /** Set for the words that are also a time of day by themselves. */
+  exactHour?: number;
 }
+
+const EXACT_HOURS: Partial<Record<string, number>> = { noon: 12, midday: 12, midnight: 24 };
 
 const AFTER_DATE = fragment`(?<=${MASKS.date}[ )]{0,2})`;
 const PERIOD_WORDS = {
   dawn: fragment`[凌零]晨`,
   am: fragment`上[午晝]`,
   morning: fragment`
-    朝頭?早|早上|清[晨早]|${AFTER_DATE}(?:一?早(?!晨)|[朝晨])|[早朝]晨?(?=\d)|
-    (?<!good )\b(?:in the |early )?morning\b(?![,!] ?[a-z])`,
+    朝頭?早|早上|清[晨早]|${AFTER_DATE}(?:一?早(?!晨)|[朝晨])|[早朝]晨?(?=\d)|\(早\)|
+    (?<!good )(?!^morning[,!])\b(?:in the |early )?morning\b`,
   noon: fragment`[中正]午|\b(?:noon|midday)\b`,
   pm: fragment`下[午晝]|晏晝|${AFTER_DATE}晏|(?<!good )\b(?:in the )?afternoon\b`,
   evening: fragment`傍晚|黃昏|挨晚|(?<!good )\b(?:in the )?evening\b`,
   midnight: fragment`半夜|深夜|午夜|\bmidnight\b`,
   night: fragment`
-    夜晚黑?|晚[上黑間]|${AFTER_DATE}[晚夜]|[晚夜](?=\d)|(?<!good )\b(?:at )?(?:night|nite)\b`,
+    夜晚黑?|晚[上黑間]|${AFTER_DATE}[晚夜]|[晚夜](?=\d)|\([晚夜]\)|(?<= )[晚夜](?= )|
+    (?<!good )\b(?:at )?(?:night|nite)\b`,
 };
 const PERIOD_WORD = pattern`${joinNamedGroups(PERIOD_WORDS)}`;
 
 export function readDayPeriods(scanner: Scanner): PeriodMention[] {
   return scanner.consume(
     PERIOD_WORD,
-    ({ start, end, groups }) => {
+    ({ start, end, groups, source }) => {
       const period = findMatchedGroup(PERIOD_WORDS, groups);
-      return period && { start, end, period };
+      return period && { start, end, period, exactHour: EXACT_HOURS[source.toLowerCase()] };
     },
     MASKS.date,
   );

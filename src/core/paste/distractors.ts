@@ -24,6 +24,8 @@ const REFERENCE_NUMBER = pattern`
     \b(?:ref|order|booking (?:no|id|ref)|confirmation|code|fps|account)\b\.?)
   (?: is|[係是為])?[ :#]{0,3}[a-z]{0,4}-?\d{3}[\da-z-]{0,20}|#[a-z]{0,4}\d{1,12}`;
 
+const FLIGHT_SECTOR = /\b(?!TST|CWB|TKO|LKF|IFC|ICC|HKU)[A-Z]{3} ?[-/→] ?HKG\b/;
+
 const LIST_NUMBER = pattern`^\d[.)、](?!\d)`;
 
 /** A booking is one trip, so what follows "return" is left for the note. */
@@ -41,7 +43,14 @@ const ROOM_OR_STREET_NUMBER = pattern`
 /** Masks the numbers that could pass for a time, a price, a phone or a flight. */
 export function maskDistractors(scanner: Scanner): void {
   scanner.discard(ROOM_OR_STREET_NUMBER, ADDRESS_NUMBER);
-  for (const distractor of [PLATE, REFERENCE_NUMBER, LIST_NUMBER, HEAD_OR_BAG_COUNT, RETURN_TRIP]) {
+  for (const distractor of [
+    PLATE,
+    REFERENCE_NUMBER,
+    FLIGHT_SECTOR,
+    LIST_NUMBER,
+    HEAD_OR_BAG_COUNT,
+    RETURN_TRIP,
+  ]) {
     scanner.discard(distractor);
   }
 }

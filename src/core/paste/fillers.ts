@@ -1,5 +1,5 @@
 import { fragment, HAN, pattern } from './patterns';
-import { ANY_MASK, type Scanner } from './scanner';
+import { ANY_MASK, MASKS, type Scanner } from './scanner';
 
 const VEHICLE = fragment`的士(?!站)|[紅綠藍]的|出租車|商務車|私家車|保[姆母]車|車(?![站場公])`;
 
@@ -13,7 +13,7 @@ const REQUEST = fragment`
   即[時刻]|而家|依家|現在|馬上|[乘搭]客|客人|行程|路線|單程|來回|[紅綠藍]的|的士(?!站)`;
 const TRIP_DETAIL = fragment`
   [落下搭坐趕]飛?機(?!場)|落地|降落|起飛|[抵到][港達埗步](?!大堂|層)|[嘅的]?(?:航班|班機|飛機(?!場))|(?<=${ANY_MASK})[嘅的]?機(?![場鐵])|
-  返[工學]|放[工學]|開會|覆診|睇醫生|食飯|飲茶|過關|[搭坐趕](?:高鐵|船)|
+  (?<=${MASKS.clock} ?)[到飛](?!${HAN})|舉牌|返[工學]|放[工學]|開會|覆診|睇醫生|食飯|飲茶|過關|[搭坐趕](?:高鐵|船)|
   包鐘|全包|一口價|(?:[包連]埋?|另加)?(?:隧道|橋)費|包隧道?|[跟照按]?[咪跳打]錶|[跟照按]錶|現金|八達通|轉數快|
   幾多?錢|多少錢|車[費資]|電話|手機|聯[絡係]人?|有?(?:行李|輪椅)`;
 const PARTICLE = fragment`[呀啊喇啦嗎呢吖喎㗎嘛吧](?!${HAN})`;
@@ -26,7 +26,8 @@ export const ENGLISH_STOP_WORD = fragment`\b(?:
   taxi(?! (?:stand|rank))|cab|(?<!cable )car(?! park)|ride|transfer|trip|driver|job|for|with|(?<!(?:ma|wing|heng|tai) )on|
   around|about|approx|sharp|by|now|asap|flight|land(?:s|ing)|land|arriv(?:e|es|ing)|eta|etd|
   depart(?:s|ing)?|leav(?:e|es|ing)|cash|meter|fixed|fare|price|hourly|hire|total|how much|
-  tel|phone|mobile|call|contact|whatsapp|number|here|there|if|just|also|instead)\b`;
+  tel|phone|mobile|call|contact|whatsapp|number|here|there|if|just|also|instead|meet|come|wait|fly(?:ing)?|u|
+  any(?:one)?|chance|wondering|looking|help|kindly|urgent)\b`;
 
 const FILLER = pattern`${ENGLISH_STOP_WORD}(?: an?\b)?|(?![a-z]{2}(?<=ok))(?:${TRIP_DETAIL}|${COURTESY}|${REQUEST}|${PARTICLE})`;
 /** Function words that no place or name contains. */

@@ -53,15 +53,18 @@ const PUNCTUATED_LABEL = pattern`
 const BARE_LABEL = pattern`
   ${LINE_START}(?=${HAN}{2}|[a-z -]{2,20} - )${LABEL_WORD}(?: - |(?<=${HAN}) )`;
 
+const TIME_CHANGE = /(?:改|change).{0,8}[\d點点]/i;
+
 export interface Section extends Span {
   label: Label;
 }
 
 /** Finds the values of a labelled form, tags them in `scanner` and masks the labels. */
 export function readSections(scanner: Scanner): Section[] {
-  const labels = [PUNCTUATED_LABEL, BARE_LABEL]
-    .flatMap((labelPattern) => scanner.discard(labelPattern))
-    .sort((left, right) => left.start - right.start);
+  const labels = scanner.discard(PUNCTUATED_LABEL);
+  const isForm = labels.length + scanner.find(BARE_LABEL).length > 1;
+  if (isForm) labels.push(...scanner.discard(BARE_LABEL));
+  labels.sort((left, right) => left.start - right.start);
   const text = scanner.getText();
 
   const sections = labels.map(({ end, groups }, index): Section => {
@@ -76,11 +79,17 @@ export function readSections(scanner: Scanner): Section[] {
   return sections;
 }
 
-export function maskSections(scanner: Scanner, sections: Section[], label: Label): void {
+/** Leaves a remark that changes the time, so that the two times are seen to differ. */
+export function maskRemarks(scanner: Scanner, sections: Section[]): void {
+  const unchanged = sections.filter((section) => !TIME_CHANGE.test(scanner.getSource(section)));
+  maskSections(scanner, unchanged, 'remark');
+}
+
+function maskSections(scanner: Scanner, sections: Section[], label: Label): void {
   scanner.maskSpans(sections.filter((section) => section.label === label));
 }
 
-const UNMASKED_RUN = /[^\ue000-\ue003|\n]+/g;
+const UNMASKED_RUN = new RegExp(fragment`(?:(?!${ANY_MASK})[^|\n])+`, 'g');
 const EDGE_PUNCTUATION = /^[ ,.;/)。、@-]{1,8}(?:(?:at|from) )?|[ ,.;/(。、!-]{1,8}$/g;
 const PLACEHOLDER = pattern`^(?:[\W_]{0,8}(?<!${HAN})|n/?a|nil|none|tb[acd]|at|on|待定|未定|待確認|未知|[無无冇])$`;
 

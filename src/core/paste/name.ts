@@ -26,11 +26,12 @@ const ENGLISH_TITLED = pattern`
   \b(?:mr (?:and|&) )?(?:mrs?|ms|miss|mdm|madam|dr|prof)(?:\. ?| )(?!to |from |at )
   [a-zÀ-ÿ][a-zÀ-ÿ'-]{0,20}(?:(?: ${NAME_WORD}){1,3}${NAME_END})?`;
 const CHINESE_INTRODUCED = pattern`
-  (?:我叫|我係|我是|乘客|客人|聯[絡係]人|(?:我|客人?|小)?(?=姓)) ?
+  (?:舉牌寫?|我叫|我係|我是|乘客|客人|聯[絡係]人|(?:我|客人?|小)?(?=姓)) ?
   (?<name>姓${SURNAME}|(?:阿|${SURNAME})${HAN}{1,2}(?!${HAN})|${NAME_WORD}(?: ${NAME_WORD})?${NAME_END})`;
 const ENGLISH_INTRODUCED = pattern`
-  \b(?:(?:my )?name(?: is|'s)?|this is|i am|i'm|it's|under(?: the name)?|passenger|guest|contact|ask for)
-  (?: )(?<name>${NAME_WORD}(?: ${NAME_WORD}){0,2})(?:${NAME_END}| here)`;
+  \b(?:(?:my )?name(?: is|'s)?|this is|i am|i'm|it's|under(?: the name)?|passenger|guest|contact|ask for|
+    (?:regards|thanks|thank you|cheers)[,!.]?)
+  \s(?<name>${NAME_WORD}(?: ${NAME_WORD}){0,2})(?:${NAME_END}| here)`;
 
 const UNTITLED_NAME = fragment`(?:阿|${SURNAME})${HAN}{1,2}|${HAN}[哥姐叔姨]|${NAME_WORD}(?: ${NAME_WORD}){0,2}`;
 const STANDALONE_NAME = pattern`
@@ -60,13 +61,16 @@ export function readName(scanner: Scanner, sections: Section[]): Reading<string>
   return chooseFirst([labelled, titled, introduced].find((names) => names.length > 0) ?? []);
 }
 
-/** A word beside the phone number that looks like a name. Call it after `maskFillers`. */
+/** A name-like word beside the phone number, or a signature. Call it after `maskFillers`. */
 export function guessName(scanner: Scanner): Reading<string> {
-  const names = scanner.consume(STANDALONE_NAME, ({ source, before, after }) => {
+  const names = scanner.consume(STANDALONE_NAME, ({ source, before, after, end }) => {
+    const isLast = end === scanner.getText().trimEnd().length;
+    const isSignature =
+      isLast && (/^[A-Z][a-z]/.test(source) ? /[.?!] $/.test(before) : source.startsWith('阿'));
     const isBesidePhone = PHONE_AFTER.test(after) || PHONE_BEFORE.test(before);
     const isDestination = /[去到至往返] $/.test(before);
     const isName = isPlausibleName(foldVariants(source)) && !/^[a-z]|^[A-Z]{2,4}$/.test(source);
-    return isBesidePhone && isName && !isDestination ? source : null;
+    return (isBesidePhone || isSignature) && isName && !isDestination ? source : null;
   });
   const value = getOnlyValue(names);
   return value === null ? NOT_FOUND : { value, isDoubtful: true };

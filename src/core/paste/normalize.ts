@@ -17,6 +17,7 @@ export function normalizeMessage(text: string): string {
   const plain = text
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(UNUSABLE, ' ')
+    .replace(/︰/g, ':')
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .replace(URL, '|')
@@ -25,6 +26,8 @@ export function normalizeMessage(text: string): string {
     .replace(/[‐-―−─]/g, '-')
     .replace(/[‘’]/g, "'")
     .replace(/〜/g, '~')
+    .replace(/[\\⁄]/g, '/')
+    .replace(/∶/g, ':')
     .replace(ARROW, '→');
   return EMOJI_WORDS.reduce((result, [emoji, word]) => result.replace(emoji, () => word), plain)
     .replace(EMOJI, '|')

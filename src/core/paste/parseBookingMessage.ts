@@ -5,17 +5,18 @@ import { readChatHeaders } from './chatHeaders';
 import { maskDistractors } from './distractors';
 import { maskFillers } from './fillers';
 import { readFlight } from './flight';
-import { maskSections, readSections } from './labels';
+import { maskRemarks, readSections } from './labels';
 import { guessName, readName } from './name';
 import { normalizeMessage } from './normalize';
-import { foldVariants, pattern } from './patterns';
+import { foldVariants } from './patterns';
 import { readPhone } from './phone';
 import { readTimeMentions, resolvePickupTime } from './pickupTime';
-import { isAirport, isKnownPlace } from './places';
+import { isAirport } from './places';
 import { readAmounts, resolvePrice } from './price';
 import type { Reading } from './reading';
 import { readLabelledRoute, readRoute } from './route';
 import { createScanner } from './scanner';
+import { isSmallTalk } from './smallTalk';
 
 interface PastedFields {
   pickupAt: Instant | null;
@@ -57,10 +58,6 @@ const EMPTY_BOOKING: PastedBooking = {
   pickupTime: null,
 };
 
-const BOOKING_WORD = pattern`
-  [接→]|[叫要用訂包約架部上]車|送機|包鐘|的士|一口價|出發|\b(?:taxi|cab|ride|pick|pickup|book|booking)\b`;
-const UNREAD_WORD = /[a-z]{2}|[一-鿿]{2}/i;
-
 /** Each reader masks what it consumes, so the order runs from the most distinctive field down. */
 function readBooking(message: string, now: number): PastedBooking {
   const scanner = createScanner(message);
@@ -69,7 +66,7 @@ function readBooking(message: string, now: number): PastedBooking {
   maskDistractors(scanner);
   const phone = readPhone(scanner);
   const flight = readFlight(scanner);
-  maskSections(scanner, sections, 'remark');
+  maskRemarks(scanner, sections);
   const amounts = readAmounts(scanner);
   const timeMentions = readTimeMentions(scanner, getSentTime);
   const statedName = readName(scanner, sections);
@@ -79,20 +76,22 @@ function readBooking(message: string, now: number): PastedBooking {
   const name = statedName.value ? statedName : guessName(scanner);
   const { pickup, dropoff } = readRoute(scanner, labelledRoute, flight.value !== null);
 
-  // A time or a sum in small talk, such as 今晚八點睇波, is not a booking's.
-  const isBooking =
-    sections.length > 0 ||
-    [phone, flight, name].some(({ value }) => value !== null) ||
-    [pickup, dropoff].some(({ value }) => isKnownPlace(foldVariants(value ?? ''))) ||
-    [pickup, dropoff].every(({ value }) => value !== null) ||
-    BOOKING_WORD.test(foldVariants(message)) ||
-    !UNREAD_WORD.test(scanner.getText());
-  if (!isBooking) return EMPTY_BOOKING;
+  const evidence = {
+    message,
+    unreadText: scanner.getText(),
+    hasDistinctiveField: sections.length > 0 || [phone, flight, name].some(({ value }) => value),
+    hasClock: timeMentions.clocks.length > 0,
+    hasPrice: price.value !== null,
+    addresses: [pickup, dropoff].flatMap(({ value }) => value ?? []),
+  };
+  if (isSmallTalk(evidence)) return EMPTY_BOOKING;
 
-  const isFromAirport = pickup.value
-    ? isAirport(foldVariants(pickup.value))
-    : flight.value !== null && dropoff.value === null;
-  const time = resolvePickupTime(timeMentions, isFromAirport, now);
+  const address = pickup.value && foldVariants(pickup.value);
+  const origin = {
+    address,
+    isAirport: address ? isAirport(address) : flight.value !== null && !dropoff.value,
+  };
+  const time = resolvePickupTime(timeMentions, origin, now);
   const readings: Record<PastedField, Reading<unknown>> = {
     pickupAt: time,
     pickupAddress: pickup,

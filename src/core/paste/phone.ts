@@ -4,6 +4,11 @@ import { fragment, pattern } from './patterns';
 import { chooseFirst, type Reading } from './reading';
 import { MASKS, type Scanner, type Span, type Token } from './scanner';
 
+const MIN_DIGIT_COUNT = 8;
+const MAX_DIGIT_COUNT = 15;
+/** Bounds the validation time on a text that is all numbers. */
+const MAX_CANDIDATE_COUNT = 30;
+
 const PHONE_CUE = fragment`電話|手機|手提|聯絡|致電|打|tel|phone|mobile|call|contact|whatsapp`;
 const NUMBER_START = fragment`(?<![\d$+]|\d[:/.])`;
 const COMPACT_DATE = fragment`20[2-9]\d[01]\d[0-3]\d`;
@@ -20,6 +25,8 @@ const LOCAL_PATTERNS = [
   pattern`${NUMBER_START}[4-9]\d{3}[ .-]\d{4}(?!\d)`,
   pattern`${NUMBER_START}(?!2[0-3][0-5]\d[ -][0-2]\d[0-5]\d)[23]\d{3}[ -]\d{4}(?!\d)`,
 ];
+/** The library also accepts longer service numbers, which would swallow a price after a phone. */
+const OVERLONG_NUMBER = /^(?:85[23]\d{9}|861\d{11})/;
 const DRIVER_CUE = pattern`(?:司機|客服|熱線|driver|hotline)(?:電話)?[ :]{0,2}$`;
 
 interface Phone extends Span {
@@ -32,7 +39,9 @@ function parsePhone(token: Token, prefix: string): Phone | null {
   for (const group of Array.from(token.source.matchAll(/\d+/g)).reverse()) {
     const length = group.index + group[0].length;
     const digits = token.source.slice(0, length).replace(/\D/g, '').replace(/^00/, '');
-    const parsed = digits.length >= 8 ? parsePhoneNumberFromString(prefix + digits) : undefined;
+    if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT) continue;
+    if (OVERLONG_NUMBER.test(digits)) continue;
+    const parsed = parsePhoneNumberFromString(prefix + digits);
     if (parsed?.isValid()) {
       const isPassenger = !DRIVER_CUE.test(token.before);
       return { start: token.start, end: token.start + length, number: parsed.number, isPassenger };
@@ -44,7 +53,10 @@ function parsePhone(token: Token, prefix: string): Phone | null {
 /** The first phone number, in E.164. */
 export function readPhone(scanner: Scanner): Reading<string> {
   function consumePhones(phonePattern: RegExp, prefix: string): Phone[] {
-    const phones = scanner.find(phonePattern).flatMap((token) => parsePhone(token, prefix) ?? []);
+    const phones = scanner
+      .find(phonePattern)
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .flatMap((token) => parsePhone(token, prefix) ?? []);
     scanner.maskSpans(phones, MASKS.phone);
     return phones;
   }

@@ -4,21 +4,27 @@ import {
   HOUR_MS,
   MINUTE_MS,
   toInstant,
+  toWallClock,
   type Instant,
 } from '../time';
 import { getDayNumber, getDayStart, type DayNumber } from './calendar';
 import { readCalendarDates, type DateMention } from './calendarDates';
 import type { GetSentTime } from './chatHeaders';
+import type { Origin } from './clockRoles';
 import { readClockTimes, type ClockMention } from './clockTimes';
 import { readDayPeriods, type PeriodMention } from './dayPeriods';
 import { readDurations, type Duration } from './durations';
-import { getOnlyValue, type Reading } from './reading';
+import { AMBIGUOUS, getOnlyValue, type Reading } from './reading';
 import { discardUnresolvedDays, isBeforeDawn, readRelativeDates } from './relativeDates';
 import type { Scanner } from './scanner';
 import { DAY_MINUTES, resolveTimeOfDay } from './timeOfDay';
+import { hasUnreadTimeWords } from './unreadTimeWords';
 
 /** 三點 with no date or period is the next three o'clock only if that is this close. */
 const MAX_UNDATED_WAIT_MS = 4 * HOUR_MS;
+/** A message with more times of day than this is a timetable. */
+const MAX_CLOCK_COUNT = 12;
+const DATE_CHANGE_END_HOUR = 3;
 
 export interface TimeMentions {
   dates: DateMention[];
@@ -26,6 +32,7 @@ export interface TimeMentions {
   clocks: ClockMention[];
   durations: Duration[];
   sentTime: number;
+  isIncomplete: boolean;
 }
 
 export interface PickupTime extends Reading<Instant> {
@@ -45,7 +52,9 @@ export function readTimeMentions(scanner: Scanner, getSentTime: GetSentTime): Ti
   const clocks = readClockTimes(scanner);
   const durations = readDurations(scanner);
   const sentTime = getSentTime(clocks[0]?.token.start ?? durations[0]?.start ?? 0);
-  return { dates, periods, clocks, durations, sentTime };
+  const isIncomplete =
+    clocks.length > MAX_CLOCK_COUNT || hasUnreadTimeWords(scanner, dates.length > 0);
+  return { dates, periods, clocks, durations, sentTime, isIncomplete };
 }
 
 /** The days that agree with every mention. Beside a date, a weekday only has to match it. */
@@ -96,14 +105,12 @@ function listDatedTimes(date: DateMention, minutes: number[], mentions: TimeMent
 }
 
 /** The pickup time, if exactly one reading of the message is not in the past. */
-export function resolvePickupTime(
-  mentions: TimeMentions,
-  isFromAirport: boolean,
-  now: number,
-): PickupTime {
-  const { clocks, periods, durations, sentTime } = mentions;
+export function resolvePickupTime(mentions: TimeMentions, origin: Origin, now: number): PickupTime {
+  const { clocks, periods, durations, sentTime, isIncomplete } = mentions;
+  if (isIncomplete) return { ...AMBIGUOUS, isoDate: null, clockTime: null };
+
   const date = intersectDates(mentions.dates);
-  const timeOfDay = resolveTimeOfDay(clocks, periods, isFromAirport);
+  const timeOfDay = resolveTimeOfDay(clocks, periods, origin);
   const getDurationMs = (kind: Duration['kind']): number =>
     (durations.find((duration) => duration.kind === kind)?.minutes ?? 0) * MINUTE_MS;
 
@@ -112,7 +119,7 @@ export function resolvePickupTime(
       return [sentTime - (sentTime % MINUTE_MS) + getDurationMs('fromNow')];
     }
     const waitMs =
-      isFromAirport && clocks.length === 1
+      origin.isAirport && clocks.length === 1
         ? getDurationMs('afterLanding') || getDurationMs('fromNow')
         : 0;
     const times = date
@@ -123,9 +130,15 @@ export function resolvePickupTime(
 
   const time = getOnlyValue(listTimes().filter((candidate) => candidate > now - MINUTE_MS));
   if (time !== null) {
+    // Senders differ on which date the hours after midnight belong to.
+    const isDateDoubtful =
+      !date ||
+      date.isDoubtful ||
+      date.days.length > 1 ||
+      toWallClock(time).hour() < DATE_CHANGE_END_HOUR;
     return {
       value: toInstant(time),
-      isDoubtful: !date || date.isDoubtful || date.days.length > 1 || timeOfDay.isDoubtful,
+      isDoubtful: isDateDoubtful || timeOfDay.isDoubtful,
       isoDate: formatIsoDate(time),
       clockTime: formatClockTime(time),
     };

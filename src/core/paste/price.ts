@@ -88,10 +88,11 @@ export function resolvePrice(scanner: Scanner, amounts: Amount[], durations: Dur
     durations.flatMap(({ kind, minutes }) => (kind === 'length' && minutes >= 60 ? minutes : [])),
   );
   const total = getOnlyValue(listAmounts('total'));
+  if (hasDiscount && candidates.length > 0) return { ...AMBIGUOUS, mode: 'none' };
   if (total !== null) {
     const isHourly =
       rates.length > 0 || hireMinutes !== null || HOURLY_HIRE.test(scanner.getText());
-    const isDoubtful = isUnmarked || hasDiscount || candidates.length > 1;
+    const isDoubtful = isUnmarked || candidates.length > 1;
     return { value: total, isDoubtful, mode: isHourly ? 'hourly' : 'fixed' };
   }
 

@@ -4,7 +4,7 @@ import { foldVariants, HAN, pattern } from './patterns';
 import { isAirport, isKnownPlace } from './places';
 import { chooseFirst, NOT_FOUND, type Reading } from './reading';
 import { readPhrases, type Phrase } from './routePhrases';
-import type { Scanner } from './scanner';
+import { MASKS, type Scanner } from './scanner';
 
 export interface Route {
   pickup: Reading<string>;
@@ -15,6 +15,7 @@ type Role = keyof Route | 'via' | 'unassigned';
 
 /** Separators that also occur inside one address, tried in this order. */
 const WEAK_SEPARATORS = [/ [-~]+ /, /(?<!\d)[-~]+|[-~]+(?!\d)/, /(?<![a-z]) (?![a-z])/i];
+const ARRIVAL_BEFORE = pattern`${MASKS.clock} ?到 ?$`;
 const CHINESE_TEXT = pattern`${HAN}`;
 
 export function readLabelledRoute(scanner: Scanner, sections: Section[]): Route {
@@ -43,9 +44,9 @@ function getRole({ cueBefore, cueAfter }: Phrase): Role {
 /** Splits `旺角-機場` or `旺角 機場` where both halves are known places. */
 function splitPlacePair(address: string): string[] {
   const pair = WEAK_SEPARATORS.map((separator) => address.split(separator)).find(
-    (parts) => parts.length === 2 && parts.every((part) => isKnownPlace(foldVariants(part))),
+    (parts) => parts.length >= 2 && parts.every((part) => isKnownPlace(foldVariants(part))),
   );
-  return pair?.map((part) => part.trim()) ?? [address];
+  return pair?.slice(0, 2).map((part) => part.trim()) ?? [address];
 }
 
 function createGuess(address: string | undefined): Reading<string> {
@@ -78,6 +79,12 @@ export function readRoute(scanner: Scanner, labelled: Route, hasFlight: boolean)
   // In 沙田去機場接人, the second place is the destination although 接 follows it.
   if (dropoffs.length === 0 && pickups[1]?.cueBefore === 'to')
     dropoffs.push(...pickups.splice(1, 1));
+  // In 八點到西九龍站，送我去迪士尼, the first place is where the passenger arrives.
+  const isArrival = ({ start }: Phrase): boolean =>
+    ARRIVAL_BEFORE.test(scanner.getContext({ start, end: start }).before);
+  if (pickups.length === 0 && dropoffs.length > 1 && dropoffs.findIndex(isArrival) === 0) {
+    pickups.push(...dropoffs.splice(0, 1));
+  }
   let pickup = labelled.pickup.value ? labelled.pickup : chooseAddress(pickups);
   let dropoff = labelled.dropoff.value ? labelled.dropoff : chooseAddress(dropoffs);
 

@@ -9,16 +9,16 @@ const SKIPPED = fragment`(?: |${ANY_MASK}){1,48}`;
 const CUES = {
   airportPickup: fragment`接機(?!大堂)|\bairport pick[ -]?up\b`,
   airportDropoff: fragment`送機(?!場)|\bairport drop(?:[ -]?off)?\b`,
-  via: fragment`途?經(?=${PLACE_NAME}|[東西紅]隧)|\bvia\b`,
-  boardHere: fragment`(?:樓下|門口)?(?:上[車客]|出發|接(?!機)|等|起(?= ?[去到→]))|(?<=${HAN})上(?=[ ,]|$)`,
+  via: fragment`(?:途?經|行)(?= ?[東西紅]隧)|途?經(?= ?${PLACE_NAME})|\bvia\b`,
+  boardHere: fragment`(?:樓下|門口)?(?:上[車客]|出發|接(?!機)|等|起(?=[ ,去到→]|$|${ANY_MASK})|[落下](?:船|高鐵|火車))|(?<=${HAN})上(?=[ ,]|$)`,
   alightHere: fragment`[落下][車客]|(?<=${HAN})落(?=[ ,]|$|${ANY_MASK})`,
   arrow: fragment`→`,
   to: fragment`
     (?:[送車載](?:${ANY_MASK}{1,8})?)?(?:前往|[返回入出落過上]?去到?|到(?!達)|[至往返])|送|
-    [入出落過上飛回](?=${PLACE_NAME})|
+    [入出落過上飛回](?= ?${PLACE_NAME})|
     \bdrop(?:ping)?(?:(?:${SKIPPED}|-)?off)?(?:${SKIPPED}(?:at|in))?\b|\bto\b(?! kwa wan)`,
   from: fragment`
-    (?<!自)由|[從喺在]|[係響住](?=${PLACE_NAME})|過?[嚟來](?=${PLACE_NAME}|接)|@|
+    (?<!自)由|[從喺在於]|[係響住](?=${PLACE_NAME})|過?[嚟來](?=${PLACE_NAME}|接)|@|
     \b(?:pick(?:ing)?(?:${SKIPPED}|-)?up|collect)(?: in)?\b|\b(?:from|fm|at|outside)\b`,
 };
 
@@ -34,10 +34,13 @@ export interface Phrase extends Span {
 const PUNCTUATION = fragment`[\n,;:!?|。、()[\]【】「」"“”…+=]|(?<!\b(?:st|no))\.|/(?!f\b)`;
 const DELIMITER = pattern`${joinNamedGroups(CUES)}|${ANY_MASK}+|${PUNCTUATION}`;
 const WORD_CHARACTER = pattern`[a-z]{2}|t[12]|k11|${HAN}`;
-const LEADING_NOISE = pattern`^[ ~&'-]*(?:(?:and|in|the) )*`;
+/** Case-sensitive: "The Peak" keeps its article, and "the airport" does not. */
+const LEADING_NOISE = /^[ ~&'-]*(?:(?:and|in|the) )*/;
 const TRAILING_NOISE = pattern`(?: (?:and|in|the|an?(?<=[a-z]{3} an)))?[ ~&'$-]{0,8}$|[嘅的] ?$`;
 /** A Chinese word, or a run of English words, between spaces. */
 const WORD_GROUP = /[^ ]*[\u3400-\u9fff][^ ]*|[^ \u3400-\u9fff]+(?: [^ \u3400-\u9fff]+(?= |$))*/g;
+/** MegaBox or YOHO after a district. A person's name has no capital inside a word. */
+const BRAND_NAME = /^[A-Za-z]+[A-Z][\w ]*$/;
 const MAX_PHRASE_LENGTH = 100;
 
 /** Drops unknown words around a known place, as 急 in `急 旺角`. */
@@ -48,7 +51,10 @@ function trimPhrase(text: string, span: Span, cueBefore: Cue | null): Span | nul
   const words = Array.from(
     text.slice(offset, span.end).replace(TRAILING_NOISE, '').matchAll(WORD_GROUP),
   );
-  const knownWords = words.filter(([word]) => isKnownPlace(word));
+  const knownWords = words.filter(
+    ([word], index) =>
+      isKnownPlace(word) || (BRAND_NAME.test(word) && isKnownPlace(words[index - 1]?.[0] ?? '')),
+  );
   const nearestWord = cueBefore ? words.slice(0, 1) : words.slice(-1);
   const kept = knownWords.length > 0 ? knownWords : nearestWord;
   const first = kept[0];

@@ -5,12 +5,13 @@ export const MASKS = {
   date: '\ue000',
   flight: '\ue001',
   phone: '\ue002',
-  other: '\ue003',
+  clock: '\ue003',
+  other: '\ue004',
 } as const;
-export const ANY_MASK = fragment`[\ue000-\ue003]`;
+export const ANY_MASK = fragment`[\ue000-\ue004]`;
 
 /** Overwrites a room or street number: it stays part of an address and matches no number. */
-export const ADDRESS_NUMBER = '\ue004';
+export const ADDRESS_NUMBER = '\ue005';
 
 export type Label =
   | 'pickup'
@@ -31,13 +32,16 @@ export interface Span {
   end: number;
 }
 
-export interface Token extends Span {
+/** The nearest text on the same line as a span. */
+interface Context {
+  before: string;
+  after: string;
+}
+
+export interface Token extends Span, Context {
   /** The match as the sender wrote it. `groups`, `before` and `after` are folded and masked. */
   source: string;
   groups: Partial<Record<string, string>>;
-  /** The nearest text on the same line. */
-  before: string;
-  after: string;
   /** The form label whose value contains the match. */
   label: Label | null;
 }
@@ -46,6 +50,7 @@ export interface Scanner {
   /** The folded message, with every consumed character masked. */
   getText(): string;
   getSource(span: Span): string;
+  getContext(span: Span): Context;
   find(pattern: RegExp): Token[];
   /** Reads each match of `pattern`, and masks those for which `read` does not return null. */
   consume<Value>(pattern: RegExp, read: (token: Token) => Value | null, mask?: string): Value[];
@@ -61,18 +66,24 @@ export function createScanner(source: string): Scanner {
   let text = foldVariants(source);
   const labels = new Array<Label | null>(source.length).fill(null);
 
+  function getContext({ start, end }: Span): Context {
+    const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+    return {
+      before: before.slice(before.lastIndexOf('\n') + 1),
+      after: text.slice(end, end + CONTEXT_LENGTH).split('\n', 1)[0] ?? '',
+    };
+  }
+
   function find(pattern: RegExp): Token[] {
     return Array.from(text.matchAll(new RegExp(pattern, `${pattern.flags}gm`)), (match) => {
       const start = match.index;
       const end = start + match[0].length;
-      const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
       return {
         start,
         end,
         source: source.slice(start, end),
         groups: match.groups ?? {},
-        before: before.slice(before.lastIndexOf('\n') + 1),
-        after: text.slice(end, end + CONTEXT_LENGTH).split('\n', 1)[0] ?? '',
+        ...getContext({ start, end }),
         label: labels[start] ?? null,
       };
     });
@@ -102,6 +113,7 @@ export function createScanner(source: string): Scanner {
   return {
     getText: () => text,
     getSource: ({ start, end }) => source.slice(start, end),
+    getContext,
     find,
     consume,
     discard: (pattern, mask) => consume(pattern, (token) => token, mask),

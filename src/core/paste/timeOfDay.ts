@@ -1,4 +1,4 @@
-import { getClockRole, type ClockRole } from './clockRoles';
+import { getClockRole, type ClockRole, type Origin } from './clockRoles';
 import type { ClockMention } from './clockTimes';
 import { resolveHour, type DayPeriod, type PeriodMention } from './dayPeriods';
 import { getOnlyValue } from './reading';
@@ -14,6 +14,8 @@ export interface TimeOfDay {
   minutes: number[];
   isDoubtful: boolean;
 }
+
+const UNKNOWN_TIME: TimeOfDay = { minutes: [], isDoubtful: true };
 
 function findAdjacentPeriod(
   { token }: ClockMention,
@@ -65,8 +67,15 @@ function placeBeforeDeadline(pickup: TimeOfDay, deadlineMinute: number): TimeOfD
 export function resolveTimeOfDay(
   clocks: ClockMention[],
   periods: PeriodMention[],
-  isFromAirport: boolean,
+  origin: Origin,
 ): TimeOfDay {
+  if (clocks.length === 0) {
+    return {
+      minutes: periods.flatMap(({ exactHour }) => (exactHour ? exactHour * 60 : [])),
+      isDoubtful: false,
+    };
+  }
+
   const adjacentPeriods = clocks.map((clock) => findAdjacentPeriod(clock, periods));
   // In 聽朝 沙田去機場 六點半, the period stands apart from its time.
   const detachedPeriod = getOnlyValue(
@@ -81,10 +90,12 @@ export function resolveTimeOfDay(
     const hours = listHours(clock, period).map((hour) =>
       period && nightStart <= token.end + MAX_PERIOD_GAP && hour < 6 ? hour + 24 : hour,
     );
+    // At the airport, 1830-2230 may be the take-off and the landing.
+    const isFlightSchedule = origin.isAirport && clock.isRangeStart;
     return {
-      role: getClockRole(token, isFromAirport, clocks.length),
-      minutes: minute === null ? [] : hours.map((hour) => hour * 60 + minute),
-      isDoubtful: clock.isDoubtful || (!period && notation !== '24-hour'),
+      role: getClockRole(token, origin),
+      minutes: minute === null || isFlightSchedule ? [] : hours.map((hour) => hour * 60 + minute),
+      isDoubtful: clock.isDoubtful || clock.isRangeStart || (!period && notation !== '24-hour'),
     };
   });
   const findTime = (role: ClockRole): TimeOfDay | null =>
@@ -92,10 +103,14 @@ export function resolveTimeOfDay(
 
   const pickup = findTime('pickup');
   const landingMinutes = findTime('landing')?.minutes ?? [];
+  const deadlineMinute = getOnlyValue(findTime('deadline')?.minutes ?? []);
+  // The date of an overnight flight may be that of its take-off.
+  if (landingMinutes.some((value) => value < (deadlineMinute ?? 0))) return UNKNOWN_TIME;
   if (!pickup) return { minutes: landingMinutes, isDoubtful: true };
 
   const landingMinute = getOnlyValue(landingMinutes);
   if (landingMinute !== null) return placeAfterLanding(pickup, landingMinute);
-  const deadlineMinute = isFromAirport ? null : getOnlyValue(findTime('deadline')?.minutes ?? []);
-  return deadlineMinute === null ? pickup : placeBeforeDeadline(pickup, deadlineMinute);
+  return deadlineMinute === null || origin.isAirport
+    ? pickup
+    : placeBeforeDeadline(pickup, deadlineMinute);
 }
