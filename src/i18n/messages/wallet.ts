@@ -1,3 +1,71 @@
 import { defineMessages } from '../defineMessages';
 
-export const wallet = defineMessages({ en: {}, zh: {} });
+export { walletImport } from './walletImport';
+
+/** Passengers read these, so they are the same in both languages. */
+const passenger = {
+  title: '請掃碼付款',
+  subtitle: 'Scan to pay',
+  fps: '轉數快 FPS',
+  payme: 'PayMe',
+  alipay: '支付寶 Alipay',
+  wechat: '微信支付 WeChat Pay',
+};
+
+export const wallet = defineMessages({
+  en: {
+    title: 'Wallet',
+    passenger,
+    schemes: { fps: 'FPS', payme: 'PayMe', alipay: 'Alipay', wechat: 'WeChat Pay' },
+    shortSchemes: { fps: 'FPS', payme: 'PayMe', alipay: 'Alipay', wechat: 'WeChat' },
+    schemeChoice: 'Pay with',
+    addCode: 'Add your code',
+    addCodeFor: '{{scheme}}: Add your code',
+    showCode: 'Show {{scheme}} code',
+    editCode: 'Edit {{scheme}} code',
+    codeImage: '{{scheme}} QR code',
+    keypadTip: 'On shift, type the fare and tap QR. Your code appears with the amount.',
+    privacy: 'Your codes stay on this phone, and work with no signal.',
+    unreadable: 'Could not be opened',
+    unreadableMessage:
+      'The phone could not open your saved codes. Nothing has been deleted. Unlock the phone and try again.',
+    noCodes: 'No code added yet',
+    singleUse: 'This code is for a single payment, and may stop working.',
+    fixedAmount: 'This code always asks for HK${{amount}}, whatever the fare.',
+    received: 'Received ${{amount}}',
+    recipient: 'Pays to {{recipient}}',
+    label: 'Label',
+    labelHint: 'Passengers see this under the code, such as the account name.',
+    replace: 'Replace code',
+    delete: 'Delete code',
+    deleteTitle: 'Delete your {{scheme}} code?',
+    deleteMessage: 'It is only on this phone. To use it again, you will need its picture.',
+  },
+  zh: {
+    title: '錢包',
+    passenger,
+    schemes: { fps: '轉數快', payme: 'PayMe', alipay: '支付寶', wechat: '微信支付' },
+    shortSchemes: { fps: '轉數快', payme: 'PayMe', alipay: '支付寶', wechat: '微信' },
+    schemeChoice: '付款方式',
+    addCode: '加入收款碼',
+    addCodeFor: '{{scheme}}：加入收款碼',
+    showCode: '顯示{{scheme}}收款碼',
+    editCode: '修改{{scheme}}收款碼',
+    codeImage: '{{scheme}}二維碼',
+    keypadTip: '開工後輸入車費，再按「二維碼」，便會連同金額顯示收款碼。',
+    privacy: '收款碼只存於這部手機，沒有網絡也能用。',
+    unreadable: '未能開啟',
+    unreadableMessage: '手機未能開啟已儲存的收款碼，資料沒有被刪除。請解鎖手機，然後再試。',
+    noCodes: '未加入收款碼',
+    singleUse: '這個碼只供收款一次，之後可能失效。',
+    fixedAmount: '不論車費多少，這個碼都只收 HK${{amount}}。',
+    received: '已收到 ${{amount}}',
+    recipient: '收款戶口：{{recipient}}',
+    label: '名稱',
+    labelHint: '乘客會在收款碼下方看到，例如戶口名稱。',
+    replace: '更換收款碼',
+    delete: '刪除收款碼',
+    deleteTitle: '刪除{{scheme}}收款碼？',
+    deleteMessage: '收款碼只存於這部手機。日後如要再用，須重新加入圖片。',
+  },
+});

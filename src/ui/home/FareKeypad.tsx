@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,14 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import type { IncomeMethod } from '@/core/contract/shift';
 import { applyKeypadKey, type KeypadKey } from '@/core/keypad';
 import { useDriver, usePorts } from '@/hooks/useServices';
+import { isWalletEmpty } from '@/services/wallet/codeStore';
 import { Glyph } from '@/ui/components/Glyph';
 import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
 import { useSaveErrorPrompt } from '@/ui/interaction/useAction';
 import { LINE_ICONS } from '@/ui/shifts/lineIcons';
-import { useLogFare } from '@/ui/shifts/useLogFare';
 import { corner, KEY_SIZE, usePalette } from '@/ui/theme';
 
+import { useLogKeypadFare } from './useLogKeypadFare';
 import { useMethodKeys } from './useMethodKeys';
 
 const KEY_ROWS: KeypadKey[][] = [
@@ -28,9 +30,9 @@ export const FareKeypad = memo(function FareKeypad(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { haptics } = usePorts();
-  const { keypadText } = useDriver();
+  const { keypadText, wallet } = useDriver();
   const methods = useMethodKeys();
-  const logFare = useLogFare();
+  const logKeypadFare = useLogKeypadFare();
   const showSaveError = useSaveErrorPrompt();
   const keyLabels: Partial<Record<KeypadKey, string>> = {
     '.': t('home.decimalPoint'),
@@ -43,15 +45,9 @@ export const FareKeypad = memo(function FareKeypad(): ReactElement {
   }
 
   function pressMethod(method: IncomeMethod): void {
-    const text = keypadText.getState();
-    const amountHkd = Number(text);
-    if (amountHkd === 0) return;
-    // Cleared before the write, so that a double tap finds no amount to log again.
-    keypadText.setState('');
-    logFare({ amountHkd, method }).catch((error: unknown) => {
-      keypadText.setState(text);
-      showSaveError(error);
-    });
+    const showsCode = method === 'qr' && !isWalletEmpty(wallet.codes.getState());
+    if (showsCode) router.navigate('/wallet/payment');
+    else logKeypadFare(method).catch(showSaveError);
   }
 
   return (

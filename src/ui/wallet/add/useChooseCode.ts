@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { parseFpsCode } from '@/core/wallet/fps';
+import { detectScheme } from '@/core/wallet/payloads';
+import type { CodeContent, Scheme } from '@/core/wallet/qrCode';
+import { usePrompts } from '@/ui/components/Prompt';
+
+const MAX_CHOICE_LENGTH = 22;
+const MAX_QUOTE_LENGTH = 120;
+
+function abbreviateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 7)}…${text.slice(-6)}`;
+}
+
+/** Asks what is unclear about `payloads` found for `slot`. Resolves to null if the driver cancels. */
+export function useChooseCode(slot: Scheme): (payloads: string[]) => Promise<CodeContent | null> {
+  const { t } = useTranslation();
+  const { ask, confirm } = usePrompts();
+  const getName = (scheme: Scheme | null): string =>
+    scheme ? t(`wallet.schemes.${scheme}`) : t('walletImport.unknownScheme');
+
+  const askForPayload = (payloads: string[]): Promise<string | null> =>
+    ask({
+      title: t('walletImport.chooseTitle'),
+      message: t('walletImport.chooseMessage'),
+      choices: payloads.map((payload, index) => ({
+        answer: payload,
+        variant: 'secondary',
+        label: t('walletImport.choice', {
+          position: index + 1,
+          scheme: getName(detectScheme(payload)),
+          detail: abbreviateText(
+            parseFpsCode(payload)?.recipient ?? payload.replace(/^\w+:\/\//, ''),
+            MAX_CHOICE_LENGTH,
+          ),
+        }),
+      })),
+    });
+
+  const confirmUnknownCode = (payload: string): Promise<boolean> =>
+    confirm({
+      title: t('walletImport.unknownTitle', { scheme: getName(slot) }),
+      message: t('walletImport.unknownMessage', {
+        payload: abbreviateText(payload, MAX_QUOTE_LENGTH),
+      }),
+      label: t('walletImport.useAnyway'),
+      variant: 'danger',
+    });
+
+  const confirmOtherSlot = (scheme: Scheme): Promise<boolean> =>
+    confirm({
+      title: t('walletImport.otherSlotTitle', { scheme: getName(scheme) }),
+      message: t('walletImport.otherSlotMessage', { scheme: getName(scheme), slot: getName(slot) }),
+      label: t('walletImport.useOtherSlot', { scheme: getName(scheme) }),
+    });
+
+  return async (payloads) => {
+    const payload = payloads.length > 1 ? await askForPayload(payloads) : payloads[0];
+    if (!payload) return null;
+    const scheme = detectScheme(payload);
+    if (scheme === slot) return { scheme, payload };
+    const isConfirmed = await (scheme ? confirmOtherSlot(scheme) : confirmUnknownCode(payload));
+    return isConfirmed ? { scheme: scheme ?? slot, payload } : null;
+  };
+}
