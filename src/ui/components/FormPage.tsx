@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/ui/interaction/useAction';
@@ -12,6 +12,8 @@ interface FormPageProps extends Pick<PageProps, 'title' | 'kind' | 'headerAction
   /** Says so beside the button, since the field at fault may be scrolled out of sight. */
   hasProblems: boolean;
   saveLabel?: string;
+  /** Pinned above the Save button, where the keyboard cannot hide it. */
+  accessory?: ReactNode;
   onSave(): Promise<void>;
 }
 
@@ -19,6 +21,7 @@ interface FormPageProps extends Pick<PageProps, 'title' | 'kind' | 'headerAction
 export function FormPage({
   hasProblems,
   saveLabel,
+  accessory,
   onSave,
   ...pageProps
 }: PropsWithChildren<FormPageProps>): ReactElement {
@@ -26,6 +29,7 @@ export function FormPage({
   const save = useAction(onSave);
   const footer = (
     <>
+      {accessory}
       {hasProblems && (
         <Typography variant="captionStrong" color="loss" align="center" maxScale={1.3}>
           {t('common.checkFields')}
