@@ -2,7 +2,7 @@ import type { InfoItemOf } from '@/core/contract/info';
 import { combineDateAndTime, DAY_MS, HOUR_MS, MINUTE_MS, toInstant, toMillis } from '@/core/time';
 
 import { addOneDay, parseClockTime } from '../parsing/dates';
-import { parseDayList, parseWeeklyPattern } from './eventDays';
+import { parseDayList, parseWeeklyPattern, parseYearRange } from './eventDays';
 
 const MAX_TIME_SPANS = 60;
 const DAYS_PER_WEEK = 7;
