@@ -12,6 +12,7 @@ import { createSmtpMailer, type Mail } from '@server/mail/mailer';
 import type { ApiParts } from '@server/parts';
 
 import { mountAccountStandIns } from './services/account';
+import { buildSampleAlertRoutes } from './services/feeds/sampleAlerts';
 import { ensureDatabase } from './services/localDatabase';
 import { startMailbox, type Mailbox } from './services/mailbox';
 
@@ -70,6 +71,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     trustedProxyCount: 0,
     ...(await mountAccountStandIns(standIns, standInsListener.url, now)),
   };
+  standIns.route('/', buildSampleAlertRoutes(parts));
   const apiListener = await startListener(
     allowPreviewOrigin(buildApi(parts)),
     host,
