@@ -29,10 +29,12 @@ const ARRIVAL_AFTER = pattern`
   ^ ?(?:左右|之?前)?[要會]?(?:落[機地]|降落|抵|[去趕返]?到|\(?(?:arriv|land(?:s|ing)?\b|eta\b))`;
 const ARRIVAL_PLACE_AFTER = pattern`^ ?(?:左右)?[到抵]達? ?(?<place>..)`;
 const FLIGHT_BEFORE = pattern`(?:班機|航班|飛機|\b(?:flight|plane)(?: ${MASKS.flight}+)?)${GAP}$`;
-const FLIGHT_AFTER = pattern`^ ?[嘅的]?(?:[班飛]?機(?![場鐵])|航班(?! ?${MASKS.flight})|flight\b(?! (?:is|at|${MASKS.flight})))`;
+const FLIGHT_AFTER = pattern`
+  ^ ?[嘅的]?(?:[班飛]?機(?![場鐵])|航班(?! ?${MASKS.flight})|flight\b(?! (?:is|at|${MASKS.flight})))`;
 const FLIGHT_NUMBER_BEFORE = pattern`${MASKS.flight}[ (@/]{0,3}(?:at )?$`;
 const DEADLINE_BEFORE = pattern`
-  (?:起飛|\b(?:etd|dep|departs|(?:flight|plane|train|ferry) (?:${MASKS.flight}+ )?(?:leaves|depart\w{0,3})|
+  (?:起飛|\b(?:etd|dep|departs|(?:flight|plane|train|ferry) (?:${MASKS.flight}+ )?(?:leaves|
+  depart\w{0,3})|
     takes? off|by|before|until|till|meeting|appointment|train|ferry|fly(?:ing)?(?: out)?|
     dinner|lunch|show|(?:be|get) (?:at|in|to|there)[a-z ]{0,16}))${GAP}$`;
 const DEADLINE_AFTER = pattern`

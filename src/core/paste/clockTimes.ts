@@ -39,12 +39,16 @@ const SPOKEN = pattern`
 const DIGITAL = pattern`
   (?:\b(?<leadingMeridiem>[ap])m ?)?${START}(?<hour>\d{1,2})(?<separator> ?: ?|[.;h])
   (?<minute>\d\d)(?::\d\d)?(?![\d蚊折])(?:${MERIDIEM}| ?hrs?\b|分)?`;
+/** Contexts in which a bare number is an hour: "at 7,", 早7 and "7 tomorrow morning". */
+const AFTER_PREPOSITION = fragment`
+  (?<=\b(?:at|around) \w{1,6})(?=$|[, ]{1,2}(?:from|at|to|please|pls)\b|[,.?])`;
+const AFTER_PERIOD = fragment`(?<=${MASKS.date}\d\d?)(?= |$)`;
+const BEFORE_DATE = fragment`(?= ?${MASKS.date})(?<=(?:^|\bat |past |${MASKS.date} )\w{1,6})`;
 const HOUR_ONLY = pattern`
   ${START}(?:(?<rangeStart>\d{1,2})${RANGE_SIGN})?
   (?:(?<fraction>half|quarter) past |(?<vague>(?:half|quarter|ten|five|twenty) (?:past |to )?))?
   (?<hour>\d{1,2}|\b(?:${HOUR_NAMES.join('|')}))(?: (?<minute>[0-5]\d))?
-  (?:${MERIDIEM}| ?o'?clock|(?<=\b(?:at|around) \w{1,6})(?=$|[, ]{1,2}(?:from|at|to|please|pls)\b|[,.?])|
-    (?<=${MASKS.date}\d\d?)(?= |$)|(?= ?${MASKS.date})(?<=(?:^|\bat |past |${MASKS.date} )\w{1,6}))`;
+  (?:${MERIDIEM}| ?o'?clock|${AFTER_PREPOSITION}|${AFTER_PERIOD}|${BEFORE_DATE})`;
 const COMPACT = pattern`
   ${START}(?<![a-z])(?<hour>[0-2]?\d)(?<minute>[0-5]\d)(?![\d蚊號年]|元(?!朗)| ?(?:hkd|dollars))
   (?:${MERIDIEM}|(?<suffix> ?(?:hrs?|h)\b|時(?!代)))?`;

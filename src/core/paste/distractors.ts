@@ -34,7 +34,8 @@ const RETURN_TRIP = pattern`(?<=\S[^]{8})(?:回程|返程|\breturn(?:ing)?\b)[^\
 
 const ROOM_OR_STREET_NUMBER = pattern`
   (?=[a-z]?\d)(?:
-    (?<=(?:\b(?:room|rm|flat|unit|suite|block|tower|gate|pier|exit|house|phase|terminal)\.?|房號|房間) ?)
+    (?<=(?:\b(?:room|rm|flat|unit|suite|block|tower|gate|pier|exit|house|phase|terminal)\.?|房號|
+    房間) ?)
       [a-z]?\d{1,4}(?![\d:/點月]|\.\d| ?[ap]m\b)[a-z]?|
     (?<=${HAN}[道街路里徑巷坊圍臺台] ?)\d{1,4}(?:-\d{1,4})?[a-z]?(?=號)|
     (?<![\d:])[a-z]{0,2}\d{1,4}[a-z]?(?= ?(?:號?[房室]|[樓座期層棟]|/f\b))

@@ -14,7 +14,8 @@ const NOT_AIRLINE = pattern`^(?:AM|PM|AT|ON|IN|IS|TO|BY|NO|HK|RM|T\d)$`;
 const FLIGHT_NUMBER = pattern`
   (?<![a-z\d$])(?<airline>[a-z]{2}|[a-z]\d|\d[a-z])[ -]?\d{1,4}
   (?![a-z\d點時蚊月]|[:/.]\d\d?(?!\d))`;
-const AIR_TRAVEL = pattern`機|航班|[到抵]港|降落|落地|飛|airport|hkia|hkg|flight|\bt[12]\b|\bland|arriv|\beta\b`;
+const AIR_TRAVEL = pattern`
+  機|航班|[到抵]港|降落|落地|飛|airport|hkia|hkg|flight|\bt[12]\b|\bland|arriv|\beta\b`;
 const FLIGHT_CUE = pattern`(?:航班(?:編?號)?|班機|[接送]機|flight(?: no\.?| number)?)(?: is|[係是])? ?$`;
 const VEHICLE_BEFORE = pattern`(?:的士|[紅綠藍]的|架車|車係|taxi is|car is|alphard|tesla) ?$`;
 

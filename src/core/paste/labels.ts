@@ -91,7 +91,8 @@ function maskSections(scanner: Scanner, sections: Section[], label: Label): void
 
 const UNMASKED_RUN = new RegExp(fragment`(?:(?!${ANY_MASK})[^|\n])+`, 'g');
 const EDGE_PUNCTUATION = /^[ ,.;/)。、@-]{1,8}(?:(?:at|from) )?|[ ,.;/(。、!-]{1,8}$/g;
-const PLACEHOLDER = pattern`^(?:[\W_]{0,8}(?<!${HAN})|n/?a|nil|none|tb[acd]|at|on|待定|未定|待確認|未知|[無无冇])$`;
+const PLACEHOLDER = pattern`
+  ^(?:[\W_]{0,8}(?<!${HAN})|n/?a|nil|none|tb[acd]|at|on|待定|未定|待確認|未知|[無无冇])$`;
 
 /** The first unread text under each `label`, as written. Masks those sections. */
 export function consumeSectionTexts(scanner: Scanner, sections: Section[], label: Label): string[] {

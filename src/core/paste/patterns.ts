@@ -31,6 +31,23 @@ export function pattern(template: TemplateStringsArray, ...parts: string[]): Reg
   return new RegExp(fragment(template, ...parts), 'i');
 }
 
+/** Each pattern's global copy is compiled once. */
+const globalPatterns = new WeakMap<RegExp, RegExp>();
+
+/** Every match of `linePattern`, with `^` and `$` matching at each line. */
+export function findAllMatches(linePattern: RegExp, text: string): RegExpExecArray[] {
+  const globalPattern =
+    globalPatterns.get(linePattern) ?? new RegExp(linePattern.source, `${linePattern.flags}gm`);
+  globalPatterns.set(linePattern, globalPattern);
+
+  const matches: RegExpExecArray[] = [];
+  for (let match = globalPattern.exec(text); match; match = globalPattern.exec(text)) {
+    matches.push(match);
+    if (match[0] === '') globalPattern.lastIndex += 1;
+  }
+  return matches;
+}
+
 /** Alternatives of which each is captured in a group named by its key. */
 export function joinNamedGroups(fragments: Record<string, string>): string {
   const groups = Object.entries(fragments).map(([name, source]) => `(?<${name}>${source})`);

@@ -26,7 +26,7 @@ const MAX_UNDATED_WAIT_MS = 4 * HOUR_MS;
 const MAX_CLOCK_COUNT = 12;
 const DATE_CHANGE_END_HOUR = 3;
 
-export interface TimeMentions {
+interface TimeMentions {
   dates: DateMention[];
   periods: PeriodMention[];
   clocks: ClockMention[];
@@ -35,7 +35,7 @@ export interface TimeMentions {
   isIncomplete: boolean;
 }
 
-export interface PickupTime extends Reading<Instant> {
+interface PickupTime extends Reading<Instant> {
   isoDate: string | null;
   clockTime: string | null;
 }

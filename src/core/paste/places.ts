@@ -3,7 +3,8 @@ import { ADDRESS_NUMBER } from './scanner';
 
 const AIRPORT_NAME = fragment`
   機場(?!快[線綫])|赤[鱲臘]角|客運大樓|[接抵][機港]大堂|
-  \b(?:airport(?! express)|hkia|hkg|apt|t[12]|terminal [12${ADDRESS_NUMBER}]|arrivals? hall)(?![a-z\d])`;
+  \b(?:airport(?! express)|hkia|hkg|apt|t[12]|terminal [12${ADDRESS_NUMBER}]|
+  arrivals? hall)(?![a-z\d])`;
 
 /** Districts and landmarks. Other places are recognised by `PLACE_SUFFIX`. */
 export const PLACE_NAME = fragment`
@@ -16,12 +17,15 @@ export const PLACE_NAME = fragment`
   葵[涌芳興]|荔景|青衣|馬灣|東涌|欣澳|愉景灣|大澳|梅窩|昂坪|迪[士斯]尼|海洋公園|羅湖|落馬洲|皇[崗岗]|
   蓮塘|香園圍|福田|深圳|廣州|珠海|澳門|港珠澳|高鐵|會展|亞博|紅館|科學園|黃金海岸|圓方|[港中科理浸城]大|
   瑪麗|威爾斯|半島|四季|君悅|麗晶|文華|香格里拉|
-  \b(?:hong kong|kowloon|lantau|central|admiralty|(?:sheung|chai|tsuen|sai|ma|to kwa|shau kei|cheung sha) wan|
+  \b(?:hong kong|kowloon|lantau|central|admiralty|(?:sheung|chai|tsuen|sai|ma|to kwa|shau kei|
+  cheung sha) wan|
     wan ?chai|tin hau|tai ?koo|sai ying pun|pok ?fu ?lam|cyberport|aberdeen|stanley|shek o|peak|
     mid[ -]?levels|wong chuk hang|ap lei chau|lan kwai fong|soho|tsim sha tsui|jordan|yau ma tei|
     mong ?kok|prince edward|olympic|sham shui po|lai chi kok|mei foo|ho man tin|hung hom|whampoa|
-    kai tak|wong tai sin|(?:kwun|yau) tong|lam tin|tseung kwan o|hang hau|sai kung|sha ?tin|fo tan|
-    tai (?:wai|po|o|tam|hang|kok tsui)|ma on shan|fanling|sheung shui|yuen long|tin shui wai|tuen mun|
+    kai tak|wong tai sin|(?:kwun|yau) tong|lam tin|tseung kwan o|hang hau|sai kung|sha ?tin|
+    fo tan|
+    tai (?:wai|po|o|tam|hang|kok tsui)|ma on shan|fanling|sheung shui|yuen long|tin shui wai|
+    tuen mun|
     kwai (?:chung|fong)|tsing yi|tung chung|mui wo|ngong ping|disney(?:land)?|lo wu|lok ma chau|
     shenzhen|macau|hzmb|tst|cwb|tko|lkf|ifc|icc|k11|hkcec|hku|cuhk|hkust|elements|peninsula|
     mandarin oriental|four seasons|hyatt|sheraton|marriott|shangri-?la|ritz|rosewood|conrad|regal|
@@ -38,10 +42,16 @@ const PLACE_SUFFIX = fragment`
     village|racecourse)\b`;
 
 const KNOWN_PLACE = pattern`${PLACE_NAME}|${PLACE_SUFFIX}`;
+const PLACE_END = pattern`(?:${PLACE_NAME}|${PLACE_SUFFIX}|\d)$`;
 const AIRPORT = pattern`${AIRPORT_NAME}`;
 
 export function isKnownPlace(foldedText: string): boolean {
   return KNOWN_PLACE.test(foldedText);
+}
+
+/** False where unknown words follow the place, which may not be part of its name. */
+export function endsLikePlace(foldedText: string): boolean {
+  return PLACE_END.test(foldedText);
 }
 
 export function isAirport(foldedText: string): boolean {

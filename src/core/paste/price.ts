@@ -9,13 +9,13 @@ import { ANY_MASK, type Scanner, type Token } from './scanner';
 const MIN_PRICE_HKD = 20;
 const MAX_PRICE_HKD = 20_000;
 
-export interface Amount {
+interface Amount {
   /** An `extra` is a tip, toll or deposit. A range, a foreign sum or a share is `unusable`. */
   kind: 'total' | 'hourlyRate' | 'extra' | 'unusable';
   amountHkd: number;
 }
 
-export interface Price extends Reading<number> {
+interface Price extends Reading<number> {
   mode: BookingDetails['priceMode'];
 }
 

@@ -7,7 +7,7 @@ export interface Reading<Value> {
 export const NOT_FOUND: Reading<never> = { value: null, isDoubtful: false };
 export const AMBIGUOUS: Reading<never> = { value: null, isDoubtful: true };
 
-export function removeDuplicates<Value>(values: readonly Value[]): Value[] {
+function removeDuplicates<Value>(values: readonly Value[]): Value[] {
   return Array.from(new Set(values));
 }
 

@@ -18,7 +18,8 @@ const RELATIVE_DAYS = {
     (?<![然之最以鐘時機]|(?<![今明後])天)後(?:日|天(?!水圍)|(?=[朝晚]))|\b(?:the )?day after (?:tomorrow|tmr)\b`,
   tomorrow: fragment`[聽明]${DAY_OR_PERIOD}|[廳停][日朝]|\b(?:tomm?orr?ow|tmrw?|tmw|tml|2moro)\b`,
   today: fragment`
-    今${DAY_OR_PERIOD}|[即是]日|\btoday\b|\bto(?=night\b|nite\b)|\bthis(?= (?:morning|afternoon|evening))`,
+    今${DAY_OR_PERIOD}|[即是]日|\btoday\b|\bto(?=night\b|nite\b)|\bthis(?= (?:morning|afternoon|
+    evening))`,
   yesterday: fragment`[琴尋噚昨]${DAY_OR_PERIOD}|\byesterday\b|\blast(?= night)`,
 };
 const DAY_OFFSETS = { yesterday: -1, today: 0, tomorrow: 1, inTwoDays: 2, inThreeDays: 3 };

@@ -1,7 +1,7 @@
 import { MAX_ADDRESS_LENGTH } from '../contract/booking';
 import { consumeSectionTexts, type Section } from './labels';
 import { foldVariants, HAN, pattern } from './patterns';
-import { isAirport, isKnownPlace } from './places';
+import { endsLikePlace, isAirport, isKnownPlace } from './places';
 import { chooseFirst, NOT_FOUND, type Reading } from './reading';
 import { readPhrases, type Phrase } from './routePhrases';
 import { MASKS, type Scanner } from './scanner';
@@ -71,7 +71,8 @@ export function readRoute(scanner: Scanner, labelled: Route, hasFlight: boolean)
     const isStop = ({ cueBefore, cueAfter }: Phrase): boolean =>
       cueBefore !== null && cueBefore !== 'from' && cueBefore === cueAfter;
     const ordered = [...known.filter((phrase) => !isStop(phrase)), ...known.filter(isStop)];
-    return chooseFirst(ordered.map(scanner.getSource));
+    const { value, isDoubtful } = chooseFirst(ordered.map(scanner.getSource));
+    return { value, isDoubtful: isDoubtful || !endsLikePlace(foldVariants(value ?? '')) };
   }
 
   const pickups = listPhrases('pickup');
@@ -91,7 +92,10 @@ export function readRoute(scanner: Scanner, labelled: Route, hasFlight: boolean)
   const unassigned = listPhrases('unassigned')
     .filter(({ isKnown }) => isKnown)
     .map(scanner.getSource);
-  const places = pickup.value || dropoff.value ? unassigned : unassigned.flatMap(splitPlacePair);
+  const places =
+    pickup.value || dropoff.value || unassigned.length > 1
+      ? unassigned
+      : unassigned.flatMap(splitPlacePair);
   const isAtAirport = (address: string | null): boolean => isAirport(foldVariants(address ?? ''));
   function takeAirport(isDoubtful: boolean): Reading<string> {
     const index = places.findIndex(isAtAirport);

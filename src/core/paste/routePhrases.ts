@@ -10,19 +10,21 @@ const CUES = {
   airportPickup: fragment`接機(?!大堂)|\bairport pick[ -]?up\b`,
   airportDropoff: fragment`送機(?!場)|\bairport drop(?:[ -]?off)?\b`,
   via: fragment`(?:途?經|行)(?= ?[東西紅]隧)|途?經(?= ?${PLACE_NAME})|\bvia\b`,
-  boardHere: fragment`(?:樓下|門口)?(?:上[車客]|出發|接(?!機)|等|起(?=[ ,去到→]|$|${ANY_MASK})|[落下](?:船|高鐵|火車))|(?<=${HAN})上(?=[ ,]|$)`,
-  alightHere: fragment`[落下][車客]|(?<=${HAN})落(?=[ ,]|$|${ANY_MASK})`,
+  boardHere: fragment`(?:樓下|門口)?(?:上[車客]|出發|集合|散場|接(?!機)|等|
+    起(?=[ ,去到→]|$|${ANY_MASK})|[落下](?:船|高鐵|火車))|(?<=${HAN})上(?=[ ,]|$)`,
+  alightHere: fragment`[落下][車客]|(?<=${HAN})落(?! ${PLACE_NAME})(?=[ ,]|$|${ANY_MASK})`,
   arrow: fragment`→`,
   to: fragment`
     (?:[送車載](?:${ANY_MASK}{1,8})?)?(?:前往|[返回入出落過上]?去到?|到(?!達)|[至往返])|送|
-    [入出落過上飛回](?= ?${PLACE_NAME})|
+    (?<!日)[入出落過上飛回](?= ?${PLACE_NAME})|
     \bdrop(?:ping)?(?:(?:${SKIPPED}|-)?off)?(?:${SKIPPED}(?:at|in))?\b|\bto\b(?! kwa wan)`,
   from: fragment`
-    (?<!自)由|[從喺在於]|[係響住](?=${PLACE_NAME})|過?[嚟來](?=${PLACE_NAME}|接)|@|
+    (?<!自)由|[從喺在於]|[係響住](?=${PLACE_NAME})|@|
+    過?嚟|(?:[能過]|(?<!${HAN}))來|來(?=${PLACE_NAME}|接)|
     \b(?:pick(?:ing)?(?:${SKIPPED}|-)?up|collect)(?: in)?\b|\b(?:from|fm|at|outside)\b`,
 };
 
-export type Cue = keyof typeof CUES;
+type Cue = keyof typeof CUES;
 
 export interface Phrase extends Span {
   /** The cues on each side, with nothing but punctuation and consumed text between. */

@@ -1,4 +1,4 @@
-import { foldVariants, fragment } from './patterns';
+import { findAllMatches, foldVariants, fragment } from './patterns';
 
 /** Private-use characters that overwrite consumed text and record what it was. */
 export const MASKS = {
@@ -75,7 +75,7 @@ export function createScanner(source: string): Scanner {
   }
 
   function find(pattern: RegExp): Token[] {
-    return Array.from(text.matchAll(new RegExp(pattern, `${pattern.flags}gm`)), (match) => {
+    return findAllMatches(pattern, text).map((match) => {
       const start = match.index;
       const end = start + match[0].length;
       return {

@@ -9,7 +9,7 @@ const MAX_MINUTES_BEFORE_DEADLINE = 7 * 60;
 /** Room for 大約 or " at " between a period and its time. */
 const MAX_PERIOD_GAP = 4;
 
-export interface TimeOfDay {
+interface TimeOfDay {
   /** Every reading, in minutes from the start of the named day. From 1440 it is the next date. */
   minutes: number[];
   isDoubtful: boolean;

@@ -82,6 +82,7 @@ describe('route', () => {
   test.each([
     ['上水落落馬洲', '上水', '落馬洲'],
     ['金鐘太古廣場去黃大仙', '金鐘太古廣場', '黃大仙'],
+    ['日出康城去旺角', '日出康城', '旺角'],
     ['Ma On Shan to To Kwa Wan', 'Ma On Shan', 'To Kwa Wan'],
     ['Ritz-Carlton - Sai Kung', 'Ritz-Carlton', 'Sai Kung'],
   ])('%s keeps both names whole', (route, pickupAddress, dropoffAddress) => {
