@@ -21,14 +21,14 @@ function isSameIncident(left: Traffic, right: Traffic): boolean {
   return left.id === right.id || pickText(left.title, 'en') === pickText(right.title, 'en');
 }
 
-function getSubjectKey(item: Traffic, closure: Traffic['closure']): string {
-  return `${closure} closure ${hashContent(pickText(item.title, 'en'))}`;
+function getSubjectKey(item: Traffic): string {
+  return `${item.closure} closure ${hashContent(pickText(item.title, 'en'))}`;
 }
 
 function buildAlert(item: Traffic, now: number): AlertDraft {
   const isFull = item.closure === 'full';
   return {
-    subjectKey: getSubjectKey(item, item.closure),
+    subjectKey: getSubjectKey(item),
     topic: 'traffic',
     title: {
       zh: `${isFull ? '全線封閉' : '部分行車線封閉'}：${pickText(item.title, 'zh-Hant')}`,
@@ -55,10 +55,13 @@ export function findNewClosures(previous: InfoItem[], next: InfoItem[], now: num
     .map((item) => buildAlert(item, now));
 }
 
-/** The subject keys of closures in `previous` that are over in `next`. */
+/** The subject keys of closures in `previous` that are over, or no longer as described, in `next`. */
 export function findEndedClosures(previous: InfoItem[], next: InfoItem[]): string[] {
   const current = listMajorClosures(next);
   return listMajorClosures(previous)
-    .filter((earlier) => !current.some((item) => isSameIncident(earlier, item)))
-    .flatMap((item) => [getSubjectKey(item, 'full'), getSubjectKey(item, 'partial')]);
+    .filter(
+      (earlier) =>
+        !current.some((item) => isSameIncident(earlier, item) && item.closure === earlier.closure),
+    )
+    .map(getSubjectKey);
 }

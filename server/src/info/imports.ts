@@ -168,7 +168,15 @@ export async function rollBackImport(
 }
 
 /** Withdraws a source's items as a new, empty version, which can be rolled back. */
-export async function clearSource(database: Queryable, source: string, now: number): Promise<void> {
+export async function clearSource(
+  database: Queryable,
+  source: string,
+  now: number,
+): Promise<ImportResult> {
   const { kind } = await requireCurrentImport(database, source);
-  await publishImport(database, { source, kind, items: [], credit: null, quietAfterMs: null }, now);
+  return publishImport(
+    database,
+    { source, kind, items: [], credit: null, quietAfterMs: null },
+    now,
+  );
 }

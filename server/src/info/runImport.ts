@@ -7,6 +7,8 @@ import type { ItemChanges } from './items';
 import { selectCurrentItems } from './lists';
 import { describeChanges, printChangedItems } from './reports';
 
+export const DRY_RUN_NOTICE = 'Dry run: nothing was changed.';
+
 export interface DryRunOptions {
   dryRun?: boolean;
   json?: boolean;
@@ -31,7 +33,7 @@ async function printPreviews(database: Database, contents: SourceContent[]): Pro
     console.log(describeImport(content, changes));
     printChangedItems(changes);
   }
-  console.log('Dry run: nothing was changed.');
+  console.log(DRY_RUN_NOTICE);
 }
 
 async function publishAll(database: Database, contents: SourceContent[]): Promise<void> {

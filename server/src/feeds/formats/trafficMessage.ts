@@ -8,7 +8,7 @@ const MAX_TITLE_LENGTH = { zh: 40, en: 100 };
 const MAX_SENTENCE_LENGTH = 500;
 
 const ROAD_TYPE =
-  'Road|Street|Tunnel|Highway|Corridor|Bypass|Bridge|Crossing|Flyover|Link|Expressway|Avenue|Drive|Interchange|Viaduct|Underpass|Lane|Path';
+  'Road|Street|Tunnels?|Highway|Corridor|Bypass|Bridge|Crossing|Flyover|Link|Expressway|Avenue|Drive|Interchange|Viaduct|Underpass|Lane|Path';
 const ENGLISH_ROAD = new RegExp(
   `\\b(?!The )((?:[A-Z][\\w'’.-]* (?:[-–] )?){1,7}(?:${ROAD_TYPE})\\b|Queensway)` +
     `(?: (?:East|West|North|South|Central)\\b)?(?: [-–](?: [A-Z][a-z]+){1,4})?(?: ?\\([^)]{1,40}\\)){0,2}`,
