@@ -1,6 +1,7 @@
 import { PUSH_PLATFORMS, type PushData, type PushPlatform } from '@/core/contract/alerts';
 import { pickText } from '@/core/contract/bilingual';
 import { LOCALES, type Locale } from '@/core/contract/profile';
+import { getAlertPath } from '@/core/info/alerts';
 import { SECOND_MS, toMillis } from '@/core/time';
 
 import { truncateText } from '../feeds/parsing/text';
@@ -41,7 +42,11 @@ export function createGorushRelay(relayUrl: string, iosBundleId: string): PushRe
 
   /** The collapse id and the tag make a phone replace a repeated push instead of adding one. */
   function buildPlatformFields(alert: StoredAlert, platform: PushPlatform, now: number): object {
-    const data: PushData = { alertId: alert.id, topic: alert.topic, path: alert.path };
+    const data: PushData = {
+      alertId: alert.id,
+      topic: alert.topic,
+      path: getAlertPath(alert.id, alert.path),
+    };
     const expiresAtMs = toMillis(alert.expiresAt);
     if (platform === 'android') {
       const ttl = `${Math.ceil((expiresAtMs - now) / SECOND_MS)}s`;

@@ -71,7 +71,7 @@ test("the language is the token's, else the profile's, else Chinese", async () =
 test("each platform gets the alert's data where expo-notifications reads it", async () => {
   await subscribe('ab'.repeat(32));
   const { id } = await pushAlert();
-  const data = { alertId: id, topic: 'traffic', path: '/info/traffic' };
+  const data = { alertId: id, topic: 'traffic', path: `/info/traffic?alert=${id}` };
   assert.partialDeepStrictEqual(gorush.notifications, [
     { platform: 1, topic: 'test.flagfall', collapse_id: id, data: { body: data } },
     { platform: 2, data, android: { notification: { channel_id: 'traffic', tag: id } } },

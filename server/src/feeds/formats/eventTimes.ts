@@ -6,6 +6,7 @@ import { parseDayList, parseWeeklyPattern, parseYearRange } from './eventDays';
 
 const MAX_TIME_SPANS = 60;
 const DAYS_PER_WEEK = 7;
+const MIN_DAILY_RATIO = 0.9;
 
 const HALF_OF_DAY = ' ?(?:am|pm|nn|noon)';
 const TIME = `\\d{1,2}(?:[:.]\\d{2})?${HALF_OF_DAY}|\\d{1,2}:\\d{2}`;
@@ -73,15 +74,17 @@ function buildOccurrence(
   return { date, startAt, endAt: endAt > startAt ? endAt : addOneDay(endAt) };
 }
 
-function isUnbrokenRun(sortedDates: string[]): boolean {
+function isNearlyDaily(sortedDates: string[]): boolean {
   const spanMs = toMillis(sortedDates.at(-1) ?? '') - toMillis(sortedDates[0] ?? '');
-  return sortedDates.length > DAYS_PER_WEEK && spanMs === (sortedDates.length - 1) * DAY_MS;
+  return (
+    sortedDates.length > DAYS_PER_WEEK && sortedDates.length * DAY_MS > spanMs * MIN_DAILY_RATIO
+  );
 }
 
 /** The publisher often lists every day of a season. The prose then says which of them count. */
 function selectDates(listedDates: string[], prose: string): string[] {
   const dates = [...new Set(listedDates)].sort();
-  if (!isUnbrokenRun(dates)) return dates;
+  if (!isNearlyDaily(dates)) return dates;
   const daysProse = prose.replace(TIME_SPAN, ',');
   const included = daysProse.replace(EXCEPTION, '');
   const isExcepted = parseDayList(daysProse.match(EXCEPTION)?.join(',') ?? '');
