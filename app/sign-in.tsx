@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppServices } from '@/hooks/useServices';
+import { ActionButton } from '@/ui/components/ActionButton';
 import { Notice } from '@/ui/components/Notice';
 import { Page } from '@/ui/components/Page';
 import { AppleSignIn } from '@/ui/signIn/AppleSignIn';
@@ -46,6 +48,11 @@ export default function SignInRoute(): ReactElement {
         <>
           <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
           <AppleSignIn />
+          <ActionButton
+            variant="link"
+            label={t('privacy.title')}
+            onPress={() => router.navigate('/privacy')}
+          />
         </>
       )}
     </Page>

@@ -1,14 +1,25 @@
 import type { ExpoConfig } from 'expo/config';
 
-import { COLLECTED_DATA, type DataCategory } from '../src/core/account/collectedData.ts';
+import type { CollectedData } from '../src/core/account/collectedData.ts';
 
-/** The suffixes of Apple's `NSPrivacyCollectedDataType` values. */
-const APPLE_DATA_TYPES: Record<DataCategory, string[]> = {
-  contactInfo: ['Name', 'EmailAddress', 'PhoneNumber'],
-  userContent: ['OtherUserContent', 'OtherFinancialInfo', 'CustomerSupport'],
-  identifiers: ['UserID', 'DeviceID'],
-  purchases: ['PurchaseHistory'],
-  location: ['PreciseLocation'],
+/** Makes any difference from the Privacy screen's categories, or their linking, a type error. */
+type Declarations = {
+  [Data in CollectedData as Data['category']]: {
+    isLinked: Data['isLinked'];
+    /** Suffixes of Apple's `NSPrivacyCollectedDataType` values. */
+    dataTypes: string[];
+  };
+};
+
+const DECLARATIONS: Declarations = {
+  contactInfo: { isLinked: true, dataTypes: ['Name', 'EmailAddress', 'PhoneNumber'] },
+  userContent: {
+    isLinked: true,
+    dataTypes: ['OtherUserContent', 'OtherFinancialInfo', 'CustomerSupport'],
+  },
+  identifiers: { isLinked: true, dataTypes: ['UserID', 'DeviceID'] },
+  purchases: { isLinked: true, dataTypes: ['PurchaseHistory'] },
+  location: { isLinked: false, dataTypes: ['PreciseLocation'] },
 };
 
 /** The reasons that React Native, AsyncStorage and the Expo modules give for restricted APIs. */
@@ -22,8 +33,8 @@ const API_REASONS: Record<string, string[]> = {
 export const privacyManifest: NonNullable<ExpoConfig['ios']>['privacyManifests'] = {
   NSPrivacyTracking: false,
   NSPrivacyTrackingDomains: [],
-  NSPrivacyCollectedDataTypes: COLLECTED_DATA.flatMap(({ category, isLinked }) =>
-    APPLE_DATA_TYPES[category].map((dataType) => ({
+  NSPrivacyCollectedDataTypes: Object.values(DECLARATIONS).flatMap(({ isLinked, dataTypes }) =>
+    dataTypes.map((dataType) => ({
       NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
       NSPrivacyCollectedDataTypeLinked: isLinked,
       NSPrivacyCollectedDataTypeTracking: false,

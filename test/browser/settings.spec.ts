@@ -21,9 +21,9 @@ test('Settings shows the address and the version', async ({ phone, account }) =>
 
 test('Home shows the chosen method keys, in order', async ({ phone }) => {
   await openSettings(phone);
-  await phone.tapButton('Key 4: Card');
-  await phone.tapDialogButton('App');
-  await phone.tapButton('Key 4: App');
+  await phone.tapButton('4 Card');
+  await phone.tapDialogButton('Change to App');
+  await phone.tapButton('4 App');
   await phone.tapDialogButton('Swap with Cash');
   await startShiftFromSettings(phone);
   await expect(phone.getByTestId('keypad')).toHaveText('123App456QR789Octopus.0Cash');

@@ -5,9 +5,9 @@ import { z } from 'zod';
 
 import { FEEDBACK_CATEGORIES } from '@/core/contract/account';
 import { formatCsv } from '@/core/csv';
-import { formatClockTime, formatIsoDate, type Instant } from '@/core/time';
 
 import { runWithDatabase } from '../admin/runWithDatabase';
+import { formatHongKongTime } from '../info/reports';
 import { createArgumentParser, parseDayStart } from './commandArguments';
 import { listFeedback, type FeedbackFilter, type ReceivedFeedback } from './feedback';
 
@@ -15,10 +15,6 @@ const parseCategory = createArgumentParser(
   z.string().toLowerCase().pipe(z.enum(FEEDBACK_CATEGORIES)),
   `one of ${FEEDBACK_CATEGORIES.join(', ')}`,
 );
-
-function formatHongKongTime(time: Instant): string {
-  return `${formatIsoDate(time)} ${formatClockTime(time)}`;
-}
 
 function describeFeedback(message: ReceivedFeedback): string {
   const { receivedAt, category, email, appVersion, text } = message;

@@ -1,4 +1,4 @@
-/** The one list behind both the Privacy screen and the iOS privacy manifest. */
+/** What the Privacy screen lists. The iOS privacy manifest is type-checked against it. */
 export const COLLECTED_DATA = [
   { category: 'contactInfo', isLinked: true },
   { category: 'userContent', isLinked: true },
@@ -7,4 +7,4 @@ export const COLLECTED_DATA = [
   { category: 'location', isLinked: false },
 ] as const;
 
-export type DataCategory = (typeof COLLECTED_DATA)[number]['category'];
+export type CollectedData = (typeof COLLECTED_DATA)[number];

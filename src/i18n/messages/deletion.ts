@@ -19,7 +19,6 @@ export const deletion = defineMessages({
     storeKeepsCharging:
       'This does not cancel your subscription. Cancel it in the App Store or Google Play, or you will still be charged.',
     submit: 'Delete my account',
-    deleting: 'Deleting',
     confirmTitle: 'Delete your account for good?',
     confirmMessage_zero: 'This cannot be undone.',
     confirmMessage_one: '{{count}} shift and everything else will go. This cannot be undone.',
@@ -51,7 +50,6 @@ export const deletion = defineMessages({
     storeKeepsCharging:
       '刪除帳戶不會取消訂閱。請到 App Store 或 Google Play 取消，否則會繼續收費。',
     submit: '刪除我的帳戶',
-    deleting: '正在刪除',
     confirmTitle: '永久刪除帳戶？',
     confirmMessage_zero: '刪除後不能還原。',
     confirmMessage_other: '{{count}} 更記錄及其他所有資料都會刪除，不能還原。',

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const feedback = defineMessages({
   en: {
     title: 'Feedback',
-    summary: 'Report a bug or wrong data, or share an idea',
+    summary: 'Bugs, ideas and wrong data',
     queued_one: '{{count}} message is waiting to be sent',
     queued_other: '{{count}} messages are waiting to be sent',
     category: 'What is it about?',

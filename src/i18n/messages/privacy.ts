@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const privacy = defineMessages({
   en: {
     title: 'Privacy',
-    summary: 'What we keep, and what stays on your phone',
+    summary: 'What we keep, and what we do not',
     intro: 'Your data is used only to run Flagfall. There is no tracking, and no ad network.',
     linked: 'Collected and linked to your account',
     unlinked: 'Used, but not linked to your account',

@@ -1,13 +1,11 @@
 import { bannerListSchema, type BannerList } from '@/core/contract/account';
-import { MINUTE_MS } from '@/core/time';
+import { HOUR_MS } from '@/core/time';
 import { openStoredValue, type ReadableState } from '@/db/storedValue';
 
 import type { DriverContext } from '../context';
-import { startRecurringTask } from './recurringTask';
-import { sendOrThrow } from './sendOrThrow';
+import { createPoller } from '../info/poller';
 
-/** A driver resumes the app at every fare, which is too often to fetch banners. */
-const MIN_FETCH_INTERVAL_MS = 30 * MINUTE_MS;
+const FETCH_INTERVAL_MS = HOUR_MS;
 
 export interface BannerCache extends ReadableState<BannerList> {
   close(): void;
@@ -18,18 +16,17 @@ export async function openBannerCache(context: DriverContext): Promise<BannerCac
   const { update, ...readable } = await openStoredValue(phoneStorage, 'banners', bannerListSchema, {
     banners: [],
   });
-  let fetchedAt = -Infinity;
 
-  const fetches = startRecurringTask(ports, async () => {
-    if (Math.abs(ports.clock.now() - fetchedAt) < MIN_FETCH_INTERVAL_MS) return;
-    const list = await sendOrThrow(backend, {
+  const poller = createPoller(ports, FETCH_INTERVAL_MS, async () => {
+    const reply = await backend.send({
       method: 'GET',
       path: '/banners',
       replySchema: bannerListSchema,
     });
-    await update(() => list);
-    fetchedAt = ports.clock.now();
+    if (reply.kind === 'ok') await update(() => reply.value);
+    return reply.kind === 'ok';
   });
+  poller.watch();
 
-  return { ...readable, close: fetches.stop };
+  return { ...readable, close: poller.stop };
 }

@@ -3,12 +3,11 @@ import { z } from 'zod';
 import type { FeedbackDraft } from '@/core/account/feedbackForm';
 import { feedbackSchema, type Feedback } from '@/core/contract/account';
 import { acknowledgementSchema } from '@/core/contract/auth';
-import { toInstant } from '@/core/time';
+import { HOUR_MS, toInstant } from '@/core/time';
 import { openStoredValue, type ReadableState } from '@/db/storedValue';
 
 import type { DriverContext } from '../context';
-import { startRecurringTask } from './recurringTask';
-import { sendOrThrow } from './sendOrThrow';
+import { createPoller } from '../info/poller';
 
 /** The messages that the server has not acknowledged yet, oldest first. */
 export interface FeedbackQueue extends ReadableState<Feedback[]> {
@@ -27,17 +26,20 @@ export async function openFeedbackQueue(context: DriverContext): Promise<Feedbac
     [],
   );
 
-  const uploads = startRecurringTask(ports, async () => {
+  const poller = createPoller(ports, HOUR_MS, async () => {
     for (const message of readable.getState()) {
-      await sendOrThrow(backend, {
+      const reply = await backend.send({
         method: 'POST',
         path: '/feedback',
         body: message,
         replySchema: acknowledgementSchema,
       });
+      if (reply.kind !== 'ok') return false;
       await update((queue) => queue.filter(({ id }) => id !== message.id));
     }
+    return true;
   });
+  poller.watch();
 
   return {
     ...readable,
@@ -49,9 +51,9 @@ export async function openFeedbackQueue(context: DriverContext): Promise<Feedbac
         appVersion: ports.appVersion,
       };
       await update((queue) => [...queue, message]);
-      void uploads.runNow();
+      void poller.pollAgain();
     },
-    uploadNow: uploads.runNow,
-    close: uploads.stop,
+    uploadNow: poller.pollAgain,
+    close: poller.stop,
   };
 }

@@ -1,7 +1,6 @@
 import { NO_SUBSCRIPTION, subscriptionStatusSchema } from '@/core/contract/account';
 
 import type { DriverContext } from '../context';
-import { sendOrThrow } from './sendOrThrow';
 import { openStatusSource, type StatusSource } from './statusSource';
 
 export type StoreProblem =
@@ -24,18 +23,17 @@ export interface Subscription {
 export async function openSubscription(context: DriverContext): Promise<Subscription> {
   const { billing } = context.ports;
   const [storeSource, grantSource] = await Promise.all([
-    openStatusSource(
-      context,
-      'storeSubscription',
-      async () => billing?.getStatus() ?? NO_SUBSCRIPTION,
+    openStatusSource(context, 'storeSubscription', async () =>
+      billing ? billing.getStatus().catch(() => null) : NO_SUBSCRIPTION,
     ),
-    openStatusSource(context, 'grantedSubscription', () =>
-      sendOrThrow(context.backend, {
+    openStatusSource(context, 'grantedSubscription', async () => {
+      const reply = await context.backend.send({
         method: 'GET',
         path: '/subscription',
         replySchema: subscriptionStatusSchema,
-      }),
-    ),
+      });
+      return reply.kind === 'ok' ? reply.value : null;
+    }),
   ]);
 
   return {

@@ -16,16 +16,18 @@ import { useSubscription } from './useSubscription';
 /** Counts what deleting the account erases. It needs the history loaded. */
 export function DeletionSummary(): ReactElement {
   const { t } = useTranslation();
-  const { records, sync } = useDriver();
+  const { records, sync, wallet } = useDriver();
   const email = useStore(useAppServices().session, (state) => state.account?.email);
   const isRestoring = useStore(sync, (state) => state.isRestoring);
   const { shifts, bookings, vehicles } = useStore(records);
+  const slots = Object.values(useStore(wallet.codes));
   const { activePurchase } = useSubscription();
   const counts = [
     ['shifts', shifts.length],
     ['fares', shifts.reduce((total, shift) => total + excludeDeleted(shift.incomeLines).length, 0)],
     ['bookings', bookings.length],
     ['vehicles', vehicles.length],
+    ['qrCodes', slots.filter((slot) => slot.code).length],
   ] as const;
 
   return (

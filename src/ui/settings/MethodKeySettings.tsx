@@ -30,10 +30,10 @@ export function MethodKeySettings(): ReactElement {
       title: t('settings.changeKeyTitle', { method: getMethodName(current) }),
       choices: INCOME_METHODS.filter((method) => method !== current).map((method) => ({
         answer: method,
-        label: keys.includes(method)
-          ? t('settings.swapKey', { method: getMethodName(method) })
-          : getMethodName(method),
-        variant: keys.includes(method) ? 'secondary' : 'primary',
+        label: t(keys.includes(method) ? 'settings.swapKey' : 'settings.replaceKey', {
+          method: getMethodName(method),
+        }),
+        variant: 'secondary',
       })),
     });
     if (next) setChosenKeys(assignMethodKey(keys, current, next));
@@ -46,10 +46,6 @@ export function MethodKeySettings(): ReactElement {
           {keys.map((method, index) => (
             <Tappable
               key={index}
-              aria-label={t('settings.methodKey', {
-                number: index + 1,
-                method: getMethodName(method),
-              })}
               onPress={() => changeKey(method)}
               style={[styles.key, { backgroundColor: palette.key }]}
             >

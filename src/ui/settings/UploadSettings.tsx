@@ -41,11 +41,11 @@ export function UploadSettings(): ReactElement {
   const { t } = useTranslation();
   const { formatMonthDay } = useFormats();
   const { session } = useAppServices();
-  const { sync } = useDriver();
+  const { sync, account } = useDriver();
   const { hasFailed, lastSyncedAt } = useStore(sync);
   const needsSignIn = useStore(session, (state) => state.isSignInDeferred);
   const { status, count } = useUploadSummary();
-  const syncNow = useAction(sync.retryRefused);
+  const syncNow = useAction(() => Promise.all([sync.retryRefused(), account.feedback.uploadNow()]));
   const idleTitle = t(status === 'restoring' ? 'sync.restoring' : 'upload.uploaded');
 
   return (

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { COLLECTED_DATA, type CollectedData } from '@/core/account/collectedData';
 import { CardList } from '@/ui/components/Card';
 import { Glyph } from '@/ui/components/Glyph';
 import { Inline } from '@/ui/components/Inline';
@@ -33,7 +34,7 @@ interface PrivacyTopicsProps {
   topics: (keyof typeof TOPIC_ICONS)[];
 }
 
-export function PrivacyTopics({ heading, topics }: PrivacyTopicsProps): ReactElement {
+function PrivacyTopics({ heading, topics }: PrivacyTopicsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -49,6 +50,24 @@ export function PrivacyTopics({ heading, topics }: PrivacyTopicsProps): ReactEle
           </View>
         ))}
       </CardList>
+    </>
+  );
+}
+
+function listCategories({ isLinked }: { isLinked: boolean }): CollectedData['category'][] {
+  return COLLECTED_DATA.filter((data) => data.isLinked === isLinked).map((data) => data.category);
+}
+
+export function PrivacyStatement(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Typography>{t('privacy.intro')}</Typography>
+      <PrivacyTopics heading={t('privacy.linked')} topics={listCategories({ isLinked: true })} />
+      <PrivacyTopics heading={t('privacy.unlinked')} topics={listCategories({ isLinked: false })} />
+      <PrivacyTopics heading={t('privacy.local')} topics={['qrCodes', 'photos', 'routes']} />
+      <SectionHeading>{t('privacy.control')}</SectionHeading>
+      <Typography>{t('privacy.controlMessage')}</Typography>
     </>
   );
 }
