@@ -39,3 +39,5 @@ export const changeSystemSettings = ({ page }, changes) =>
     fakeNotifications.centre.setState(state);
     document.dispatchEvent(new Event('visibilitychange'));
   }, changes);
+
+export const readServerBookings = async (account) => (await account.get('/changes')).body.bookings;
