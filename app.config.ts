@@ -29,6 +29,10 @@ const config: ExpoConfig = {
     'zh-Hant': {
       ios: {
         NSCameraUsageDescription: '落旗需要用相機讀取你的收款二維碼，相片不會保留。',
+        NSLocationWhenInUseUsageDescription:
+          '落旗用你的位置估算車費，並按距離排列附近的公廁及的士站。位置不會傳出你的手機。',
+        NSLocationAlwaysAndWhenInUseUsageDescription:
+          '你使用其他程式時，落旗會繼續量度車程，直至你按「停止」。位置不會傳出你的手機。',
         NSPhotoLibraryUsageDescription: '落旗會從你選取的圖片讀取收款二維碼。',
       },
     },
@@ -57,6 +61,21 @@ const config: ExpoConfig = {
       {
         photosPermission: 'Flagfall reads your payment QR code from the picture that you choose.',
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Flagfall uses your location to estimate a fare and to sort nearby toilets and stands. It never leaves your phone.',
+        locationAlwaysAndWhenInUsePermission:
+          'Flagfall keeps measuring a trip while you use another app, until you tap Stop. Your location never leaves your phone.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        locationFullAccuracyPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.FLAGFALL_GOOGLE_MAPS_KEY }],

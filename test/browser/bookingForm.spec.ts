@@ -1,6 +1,13 @@
 import { DAY_MS, formatIsoDate } from '@/core/time';
 
-import { addMinutesToNow, copyToClipboard, readServerBookings, fillBookingForm, uploadBooking } from '../support/bookings';
+import {
+  addMinutesToNow,
+  copyToClipboard,
+  readServerBookings,
+  fillBookingForm,
+  pickPickupTime,
+  uploadBooking,
+} from '../support/bookings';
 import { expect, test } from '../support/browser';
 import { toHongKongInstant } from '../support/records';
 
@@ -15,12 +22,23 @@ test('a pasted message becomes a booking in two taps', async ({ phone, account }
   await phone.tapButton('Save');
 
   await expect(phone.getByTestId('upcoming-booking')).toContainText('太古城 → 機場');
-  await expect.poll(() => readServerBookings(account)).toMatchObject([
-    { pickupAt: toHongKongInstant(`${PICKUP_DATE} 18:30`), passengerName: '陳生', passengerPhone: '+85291234567', priceHkd: 380, note: MESSAGE },
-  ]);
+  await expect
+    .poll(() => readServerBookings(account))
+    .toMatchObject([
+      {
+        pickupAt: toHongKongInstant(`${PICKUP_DATE} 18:30`),
+        passengerName: '陳生',
+        passengerPhone: '+85291234567',
+        priceHkd: 380,
+        note: MESSAGE,
+      },
+    ]);
 });
 
-test('a message pasted into the empty form is saved, and leads back to Home', async ({ phone, account }) => {
+test('a message pasted into the empty form is saved, and leads back to Home', async ({
+  phone,
+  account,
+}) => {
   await phone.signIn(account.email);
   await copyToClipboard(phone, MESSAGE);
   await phone.tapButton('Add booking');
@@ -30,7 +48,10 @@ test('a message pasted into the empty form is saved, and leads back to Home', as
   await expect(phone.getByTestId('next-booking')).toContainText('太古城 → 機場');
 });
 
-test('an ambiguous time is marked, and must be chosen before saving', async ({ phone, account }) => {
+test('an ambiguous time is marked, and must be chosen before saving', async ({
+  phone,
+  account,
+}) => {
   await phone.signIn(account.email);
   await phone.tapTab('Bookings');
   await copyToClipboard(phone, `${PICKUP_DATE} 7點 太古城去機場`);
@@ -39,15 +60,22 @@ test('an ambiguous time is marked, and must be chosen before saving', async ({ p
   await phone.tapButton('Save');
   await expect(phone.getText('Choose the date and time.')).toBeVisible();
 
-  await phone.page.getByLabel(/^Pickup time/).fill('19:01');
-  await phone.page.getByLabel(/^Pickup time/).fill('19:00');
+  await pickPickupTime(phone, '19:00');
   await expect(phone.getText('Not sure. Please check.')).toBeHidden();
   await phone.tapButton('Save');
-  await expect.poll(() => readServerBookings(account)).toMatchObject([{ pickupAt: toHongKongInstant(`${PICKUP_DATE} 19:00`) }]);
+  await expect
+    .poll(() => readServerBookings(account))
+    .toMatchObject([{ pickupAt: toHongKongInstant(`${PICKUP_DATE} 19:00`) }]);
 });
 
-for (const [text, expectedTitle] of [[' ', 'No message to paste'], ['x'.repeat(10_241), 'This message is too long']]) {
-  test(`a clipboard of ${text.length} characters gets "${expectedTitle}"`, async ({ phone, account }) => {
+for (const [text, expectedTitle] of [
+  [' ', 'No message to paste'],
+  ['x'.repeat(10_241), 'This message is too long'],
+]) {
+  test(`a clipboard of ${text.length} characters gets "${expectedTitle}"`, async ({
+    phone,
+    account,
+  }) => {
     await phone.signIn(account.email);
     await phone.tapTab('Bookings');
     await copyToClipboard(phone, text);
@@ -64,7 +92,10 @@ test('a new booking cannot be in the past', async ({ phone, account }) => {
   await expect(phone.getText('The pickup must be in the future')).toBeVisible();
 });
 
-test('the form says that a lead time has passed, until a shorter one is chosen', async ({ phone, account }) => {
+test('the form says that a lead time has passed, until a shorter one is chosen', async ({
+  phone,
+  account,
+}) => {
   await phone.signIn(account.email);
   await phone.tapButton('Add booking');
   await fillBookingForm(phone, addMinutesToNow(25));
@@ -73,7 +104,10 @@ test('the form says that a lead time has passed, until a shorter one is chosen',
   await expect(phone.getText('this reminder will not ring')).toBeHidden();
 });
 
-test('a pickup close to another gets a warning, and a double tap saves it once', async ({ phone, account }) => {
+test('a pickup close to another gets a warning, and a double tap saves it once', async ({
+  phone,
+  account,
+}) => {
   await uploadBooking(account, { pickupAt: addMinutesToNow(120) });
   await phone.signIn(account.email);
   await phone.tapTab('Bookings');
@@ -81,7 +115,9 @@ test('a pickup close to another gets a warning, and a double tap saves it once',
   await fillBookingForm(phone, addMinutesToNow(150));
   await expect(phone.getText(/Close to another booking.*Ms Lee/)).toBeVisible();
   await phone.getButton('Save').dblclick({ delay: 50 });
-  await expect.poll(() => readServerBookings(account)).toMatchObject([{ passengerName: 'Ms Lee' }, { pickupAddress: 'Taikoo Shing' }]);
+  await expect
+    .poll(() => readServerBookings(account))
+    .toMatchObject([{ passengerName: 'Ms Lee' }, { pickupAddress: 'Taikoo Shing' }]);
 });
 
 test('a past passenger and address are offered while typing', async ({ phone, account }) => {
@@ -94,19 +130,32 @@ test('a past passenger and address are offered while typing', async ({ phone, ac
   await phone.tapButton('Use Ms Lee · 9123 4567');
   await phone.tapButton('Save');
 
-  const expected = { passengerName: 'Ms Lee', passengerPhone: '+85291234567', pickupAddress: 'City One Shatin' };
+  const expected = {
+    passengerName: 'Ms Lee',
+    passengerPhone: '+85291234567',
+    pickupAddress: 'City One Shatin',
+  };
   await expect.poll(() => readServerBookings(account)).toMatchObject([expected, expected]);
 });
 
-test('an edit keeps a cancellation that another phone made meanwhile', async ({ phone, account }) => {
+test('an edit keeps a cancellation that another phone made meanwhile', async ({
+  phone,
+  account,
+}) => {
   const booking = await uploadBooking(account);
   await phone.signIn(account.email);
   await phone.getByTestId('next-booking').click();
   await phone.tapButton('Edit');
   await phone.fillField('Price', '');
-  await account.put(`/bookings/${booking.id}`, { ...booking, status: 'cancelled', statusUpdatedAt: addMinutesToNow(0) });
+  await account.put(`/bookings/${booking.id}`, {
+    ...booking,
+    status: 'cancelled',
+    statusUpdatedAt: addMinutesToNow(0),
+  });
   await phone.tapButton('Save');
-  await expect.poll(() => readServerBookings(account)).toMatchObject([{ status: 'cancelled', priceHkd: null, priceMode: 'none' }]);
+  await expect
+    .poll(() => readServerBookings(account))
+    .toMatchObject([{ status: 'cancelled', priceHkd: null, priceMode: 'none' }]);
 });
 
 test('a calculated price is saved to an existing booking', async ({ phone, account }) => {
@@ -115,5 +164,7 @@ test('a calculated price is saved to an existing booking', async ({ phone, accou
   await phone.openPath('/booking/choose?priceHkd=600&priceMode=hourly');
   await phone.getText(/\d · Ms Lee/).click();
   await phone.tapButton('Save');
-  await expect.poll(() => readServerBookings(account)).toMatchObject([{ priceHkd: 600, priceMode: 'hourly' }]);
+  await expect
+    .poll(() => readServerBookings(account))
+    .toMatchObject([{ priceHkd: 600, priceMode: 'hourly' }]);
 });

@@ -1,7 +1,13 @@
 import { formatClockTime, MINUTE_MS, toInstant, toMillis } from '@/core/time';
 
-import { addMinutesToNow, readServerBookings, readReminderTimes, uploadBooking } from '../support/bookings';
+import {
+  addMinutesToNow,
+  readServerBookings,
+  readReminderTimes,
+  uploadBooking,
+} from '../support/bookings';
 import { expect, test } from '../support/browser';
+import { publishItems } from '../support/info';
 import { buildShift, buildVehicle } from '../support/records';
 
 async function openNextBooking(phone, account) {
@@ -14,7 +20,9 @@ const uploadOpenShift = (account, shift = buildShift({ startAt: addMinutesToNow(
 
 const readServerShifts = async (account) => (await account.get('/changes')).body.shifts;
 const readServerIncome = async (account) =>
-  (await readServerShifts(account)).flatMap((shift) => shift.incomeLines).filter((line) => line.deletedAt === null);
+  (await readServerShifts(account))
+    .flatMap((shift) => shift.incomeLines)
+    .filter((line) => line.deletedAt === null);
 
 test('a priced booking becomes income in two taps', async ({ phone, account }) => {
   const { id } = await uploadBooking(account);
@@ -22,10 +30,15 @@ test('a priced booking becomes income in two taps', async ({ phone, account }) =
   await openNextBooking(phone, account);
   await phone.tapButton('Mark as done');
   await phone.tapDialogButton('Octopus');
-  await expect.poll(() => readServerIncome(account)).toMatchObject([{ id, amountHkd: 350, method: 'octopus' }]);
+  await expect
+    .poll(() => readServerIncome(account))
+    .toMatchObject([{ id, amountHkd: 350, method: 'octopus' }]);
 });
 
-test('a booking done again in a later shift, offline, is not logged twice', async ({ phone, account }) => {
+test('a booking done again in a later shift, offline, is not logged twice', async ({
+  phone,
+  account,
+}) => {
   const { id } = await uploadBooking(account);
   await uploadOpenShift(account);
   await openNextBooking(phone, account);
@@ -52,7 +65,10 @@ test('a booking logged on two offline phones counts once', async ({ openPhone, a
     await phone.setOffline(true);
     await phone.tapButton('Mark as done');
     await phone.tapDialogButton('Cash');
-    await phone.page.getByRole('dialog').getByRole('button', { name: /^Start/ }).click();
+    await phone.page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Start/ })
+      .click();
     await expect(phone.getText('Logged as income')).toBeVisible();
   }
   for (const phone of phones) await phone.setOffline(false);
@@ -67,7 +83,10 @@ test('Call dials the passenger', async ({ phone, account }) => {
   expect(await phone.readDeviceLog('openUrl')).toEqual(['tel:+85291234567']);
 });
 
-test('the confirmation is in both languages, without the private note', async ({ phone, account }) => {
+test('the confirmation is in both languages, without the private note', async ({
+  phone,
+  account,
+}) => {
   const vehicle = buildVehicle();
   await account.put(`/vehicles/${vehicle.id}`, vehicle);
   await uploadBooking(account, { pickupAt: '2099-01-08T22:30:00.000Z', note: 'Never tips' });
@@ -93,26 +112,43 @@ for (const passengerName of ['陳生', 'MR WILLIAM WOLFESCHLEGEL and family']) {
     await openNextBooking(phone, account);
     await phone.tapButton('Name sign');
     const sign = phone.page.getByRole('heading', { name: passengerName });
-    await expect.poll(() => sign.evaluate((text) => parseInt(getComputedStyle(text).fontSize))).toBeGreaterThan(40);
+    await expect
+      .poll(() => sign.evaluate((text) => parseInt(getComputedStyle(text).fontSize)))
+      .toBeGreaterThan(40);
     await expect(sign).toBeInViewport({ ratio: 1 });
   });
 }
 
-test('deleting a booking leaves nothing about its passenger on the server', async ({ phone, account }) => {
+test('deleting a booking leaves nothing about its passenger on the server', async ({
+  phone,
+  account,
+}) => {
   await uploadBooking(account);
   await openNextBooking(phone, account);
   await phone.tapButton('Delete booking');
   await phone.tapDialogButton('Delete');
   await expect(phone.getText('No upcoming bookings')).toBeVisible();
-  const readFields = async () => Object.keys((await account.get('/changes')).body.bookings[0]).sort();
+  const readFields = async () =>
+    Object.keys((await account.get('/changes')).body.bookings[0]).sort();
   await expect.poll(readFields).toEqual(['deletedAt', 'id', 'updatedAt']);
 });
 
-test('a delayed code share moves the pickup and its reminder, once, when asked', async ({ phone, account, server }) => {
+test('a delayed code share moves the pickup and its reminder, once, when asked', async ({
+  phone,
+  account,
+  server,
+}) => {
   const scheduledAt = addMinutesToNow(80);
   const addToSchedule = (minutes) => toInstant(toMillis(scheduledAt) + minutes * MINUTE_MS);
-  await publishInfo(server, 'flight', [
-    { flightNos: ['CX505', 'JL7045'], scheduledAt, estimatedAt: addToSchedule(55), status: 'estimated', hall: 'A' },
+  await publishItems(server, 'flight', [
+    {
+      title: { en: 'Tokyo' },
+      flightNos: ['CX505', 'JL7045'],
+      scheduledAt,
+      estimatedAt: addToSchedule(55),
+      status: 'estimated',
+      hall: 'A',
+    },
   ]);
   await uploadBooking(account, { flightNo: 'JL7045', pickupAt: addToSchedule(40) });
   await openNextBooking(phone, account);
@@ -122,5 +158,7 @@ test('a delayed code share moves the pickup and its reminder, once, when asked',
   await phone.tapButton(`Move pickup to ${formatClockTime(addToSchedule(95))}`);
   await expect.poll(() => readReminderTimes(phone)).toEqual([addToSchedule(65)]);
   await expect(phone.getText('Move pickup to')).toBeHidden();
-  await expect.poll(() => readServerBookings(account)).toMatchObject([{ flightArrivalAt: addToSchedule(55) }]);
+  await expect
+    .poll(() => readServerBookings(account))
+    .toMatchObject([{ flightArrivalAt: addToSchedule(55) }]);
 });

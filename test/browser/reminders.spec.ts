@@ -1,9 +1,18 @@
 import {
-  addMinutesToNow, changeSystemSettings, fillBookingForm, readLiveActivities, readNotificationCentre, readReminderTimes, uploadBooking,
+  addMinutesToNow,
+  changeSystemSettings,
+  fillBookingForm,
+  readLiveActivities,
+  readNotificationCentre,
+  readReminderTimes,
+  uploadBooking,
 } from '../support/bookings';
 import { expect, test } from '../support/browser';
 
-test('with exact alarms denied, saving a booking says so and opens the setting', async ({ phone, account }) => {
+test('with exact alarms denied, saving a booking says so and opens the setting', async ({
+  phone,
+  account,
+}) => {
   await phone.signIn(account.email);
   await changeSystemSettings(phone, { hasExactAlarms: false });
   await phone.tapButton('Add booking');
@@ -16,13 +25,21 @@ test('with exact alarms denied, saving a booking says so and opens the setting',
   expect((await readNotificationCentre(phone)).exactAlarmRequestCount).toBe(1);
 });
 
-test('a new phone has 3 reminders for 3 upcoming bookings and 1 cancelled, after each sync', async ({ phone, account }) => {
-  for (const minutes of [120, 240, 3000]) await uploadBooking(account, { pickupAt: addMinutesToNow(minutes) });
+test('a new phone has 3 reminders for 3 upcoming bookings and 1 cancelled, after each sync', async ({
+  phone,
+  account,
+}) => {
+  for (const minutes of [120, 240, 3000])
+    await uploadBooking(account, { pickupAt: addMinutesToNow(minutes) });
   const cancelled = await uploadBooking(account, { status: 'cancelled' });
   await phone.signIn(account.email);
   await expect.poll(() => readReminderTimes(phone)).toHaveLength(3);
 
-  await account.put(`/bookings/${cancelled.id}`, { ...cancelled, passengerName: 'Mr Ho', updatedAt: addMinutesToNow(0) });
+  await account.put(`/bookings/${cancelled.id}`, {
+    ...cancelled,
+    passengerName: 'Mr Ho',
+    updatedAt: addMinutesToNow(0),
+  });
   await phone.openPath(`/booking/${cancelled.id}`);
   await expect(phone.getText('Mr Ho')).toBeVisible();
   expect(await readReminderTimes(phone)).toHaveLength(3);
@@ -39,7 +56,10 @@ test('a tapped reminder opens its booking', async ({ phone, account }) => {
   await expect(phone.getByTestId('booking-trip')).toContainText('City One Shatin');
 });
 
-test('a reminder tapped before launch opens its booking, with Home behind it', async ({ phone, account }) => {
+test('a reminder tapped before launch opens its booking, with Home behind it', async ({
+  phone,
+  account,
+}) => {
   const { id } = await uploadBooking(account);
   await phone.signIn(account.email);
   await phone.page.addInitScript(
@@ -52,7 +72,10 @@ test('a reminder tapped before launch opens its booking, with Home behind it', a
   await expect(phone.getText('No shift')).toBeVisible();
 });
 
-test('a declined permission disables the toggle, until it is granted in settings', async ({ phone, account }) => {
+test('a declined permission disables the toggle, until it is granted in settings', async ({
+  phone,
+  account,
+}) => {
   await uploadBooking(account);
   await phone.signIn(account.email);
   await changeSystemSettings(phone, { permission: 'denied', pending: [] });
@@ -73,5 +96,7 @@ test('the test reminder rings after 5 seconds', async ({ phone, account }) => {
   await phone.tapButton('Send a test reminder');
   await expect(phone.getText('It rings in 5 seconds')).toBeVisible();
   await phone.page.clock.fastForward(5000);
-  expect((await readNotificationCentre(phone)).delivered).toMatchObject([{ title: 'Test reminder' }]);
+  expect((await readNotificationCentre(phone)).delivered).toMatchObject([
+    { title: 'Test reminder' },
+  ]);
 });

@@ -34,7 +34,9 @@ test('a reminder tapped before launch opens its booking', async () => {
 });
 
 test('a pasted message fills the form', async () => {
-  const { ports } = await prepareBooking({ readClipboardText: async () => '後日 18:30 太古城>機場' });
+  const { ports } = await prepareBooking({
+    readClipboardText: async () => '後日 18:30 太古城>機場',
+  });
   await renderApp(ports, '/bookings');
   await fireEvent.press(await screen.findByText('Paste message'));
   expect(await screen.findByLabelText('Pickup address')).toHaveDisplayValue('太古城');

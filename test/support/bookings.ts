@@ -12,9 +12,16 @@ export async function uploadBooking(account, fields) {
   return booking;
 }
 
+export async function pickPickupTime({ page }, clockTime) {
+  const input = page.getByLabel(/^Pickup time/);
+  // The input starts at the current time, and reports no change if it is given that value.
+  await input.fill(clockTime === '00:00' ? '00:01' : '00:00');
+  await input.fill(clockTime);
+}
+
 /** Fills the required fields of the booking form, which must be showing. */
 export async function fillBookingForm(phone, pickupAt, pickupAddress = 'Taikoo Shing') {
-  await phone.page.getByLabel('Pickup time').fill(formatClockTime(pickupAt));
+  await pickPickupTime(phone, formatClockTime(pickupAt));
   await phone.page.getByLabel('Pickup date').fill(formatIsoDate(pickupAt));
   await phone.fillField('Pickup address', pickupAddress);
 }

@@ -19,8 +19,12 @@ export const ACTIVITY_CONTENT = {
  */
 export function evaluateLayout(source, uiGlobals, environment) {
   const scope = { ...uiGlobals, _jsx: jsx, _jsxs: jsxs };
-  const renderLayout = new Function(...Object.keys(scope), `return (${source})`)(...Object.values(scope));
+  const renderLayout = new Function(...Object.keys(scope), `return (${source})`)(
+    ...Object.values(scope),
+  );
   const sections = Object.entries(renderLayout(ACTIVITY_CONTENT, environment));
   const keepProps = (_key, value) => value?.props ?? value;
-  return Object.fromEntries(sections.map(([name, tree]) => [name, JSON.stringify(tree, keepProps)]));
+  return Object.fromEntries(
+    sections.map(([name, tree]) => [name, JSON.stringify(tree, keepProps)]),
+  );
 }

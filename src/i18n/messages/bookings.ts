@@ -101,10 +101,6 @@ export const bookings = defineMessages({
 
 export const bookingFlight = defineMessages({
   en: {
-    scheduled: 'Scheduled {{time}}',
-    updated: 'Updated {{time}}',
-    stale: 'Stale',
-    hall: 'Hall {{hall}}',
     operatedAs: 'Flies as {{flightNo}}',
     notListed:
       'No arrival is listed near this pickup time. Check the number, or look again on the day.',
@@ -116,10 +112,6 @@ export const bookingFlight = defineMessages({
     keep: 'Keep {{time}}',
   },
   zh: {
-    scheduled: '原定 {{time}}',
-    updated: '{{time}} 更新',
-    stale: '過時',
-    hall: '接機大堂 {{hall}}',
     operatedAs: '即 {{flightNo}}',
     notListed: '接客時間前後未有這班抵港航班。請核對編號，或到當日再看。',
     unavailable: '未能載入航班資料，連線後便會顯示。',

@@ -15,6 +15,7 @@ import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
 import { corner, gap, usePalette } from '@/ui/theme';
 
+import { BookedFlightLine } from './flight/BookedFlightLine';
 import { useBookingText } from './useBookingText';
 
 /** On Home with no shift open. */
@@ -42,8 +43,12 @@ export function NextBookingCard(): ReactElement {
     );
   }
   return (
-    <Tappable testID="next-booking" onPress={() => router.navigate(`/booking/${booking.id}`)}>
-      <Card style={styles.card}>
+    <Card style={styles.frame}>
+      <Tappable
+        testID="next-booking"
+        style={styles.card}
+        onPress={() => router.navigate(`/booking/${booking.id}`)}
+      >
         <Inline spread wrap>
           <Typography color="quiet">{t('bookings.next')}</Typography>
           <Typography variant="strong" color="link">
@@ -54,8 +59,9 @@ export function NextBookingCard(): ReactElement {
         <Typography numberOfLines={2}>
           {joinParts([formatRoute(booking), booking.passengerName])}
         </Typography>
-      </Card>
-    </Tappable>
+      </Tappable>
+      {booking.flightNo ? <BookedFlightLine booking={booking} /> : null}
+    </Card>
   );
 }
 
@@ -84,6 +90,7 @@ export function NextBookingStrip(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: gap.md, gap: gap.xs },
+  frame: { padding: 0, gap: 0 },
+  card: { paddingHorizontal: gap.lg, paddingVertical: gap.md, gap: gap.xs },
   strip: { flex: 1, borderRadius: corner.card, paddingHorizontal: gap.md },
 });

@@ -42,7 +42,13 @@ test('the list has upcoming bookings by Hong Kong day, then past ones latest fir
     buildAhead(200, { id: 'cancelled', status: 'cancelled' }),
   ];
   expect(buildListRows(bookings, NOW).map((row) => row.key)).toEqual([
-    '2027-01-07', 'tonight', '2027-01-08', 'after-midnight', 'past', 'cancelled', 'old',
+    '2027-01-07',
+    'tonight',
+    '2027-01-08',
+    'after-midnight',
+    'past',
+    'cancelled',
+    'old',
   ]);
 });
 

@@ -46,7 +46,10 @@ test('end removes a notification that this launch did not post', async () => {
   expect(factory.cancelAll).toHaveBeenCalledTimes(1);
 });
 
-test.each(['collapsed', 'expanded'])('the serialised %s layout has the time and pickup', (section) => {
-  const source = createCustomNotification.mock.lastCall[1];
-  expect(evaluateLayout(source, views, { colorScheme: 'dark' })[section]).toMatch(/23:40.*機場/);
-});
+test.each(['collapsed', 'expanded'])(
+  'the serialised %s layout has the time and pickup',
+  (section) => {
+    const source = createCustomNotification.mock.lastCall[1];
+    expect(evaluateLayout(source, views, { colorScheme: 'dark' })[section]).toMatch(/23:40.*機場/);
+  },
+);

@@ -24,7 +24,11 @@ const renderSections = (environment) =>
 
 test('start passes the link and the stale date, and gives the id', async () => {
   expect(await liveActivity.start(ACTIVITY_CONTENT)).toBe('started');
-  expect(factory.start).toHaveBeenCalledWith(ACTIVITY_CONTENT, 'flagfall:///booking/b1', STALE_DATE);
+  expect(factory.start).toHaveBeenCalledWith(
+    ACTIVITY_CONTENT,
+    'flagfall:///booking/b1',
+    STALE_DATE,
+  );
 });
 
 test('start gives null where Live Activities are off', async () => {

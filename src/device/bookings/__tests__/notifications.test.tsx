@@ -2,11 +2,30 @@ import * as ExpoNotifications from 'expo-notifications';
 
 import { createNotifications } from '../notifications';
 
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
-const REMINDER = { id: 'booking:b1', channelId: 'bookings', title: 'Pickup at 23:40', body: 'Airport', path: '/booking/b1' };
+const REMINDER = {
+  id: 'booking:b1',
+  channelId: 'bookings',
+  title: 'Pickup at 23:40',
+  body: 'Airport',
+  path: '/booking/b1',
+};
 const FIRE_AT = '2027-01-07T15:10:00.000Z';
-const buildResponse = (data, trigger = null) => ({ notification: { request: { content: { data }, trigger } } });
+const buildResponse = (data, trigger = null) => ({
+  notification: { request: { content: { data }, trigger } },
+});
 let notifications;
 
 beforeEach(() => {
@@ -29,7 +48,12 @@ test('a reminder is a time-sensitive alarm with its own id, channel and link', a
   expect(ExpoNotifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     identifier: 'booking:b1',
     content: { sound: true, interruptionLevel: 'timeSensitive', data: { path: '/booking/b1' } },
-    trigger: { type: 'date', date: Date.parse(FIRE_AT), channelId: 'bookings', delivery: 'alarmClock' },
+    trigger: {
+      type: 'date',
+      date: Date.parse(FIRE_AT),
+      channelId: 'bookings',
+      delivery: 'alarmClock',
+    },
   });
 });
 
@@ -50,13 +74,18 @@ test.each([
   [null, true],
   [{ type: 'date' }, true],
   [{ type: 'push' }, false],
-])('in the foreground, a notification with trigger %j shows a banner: %s', async (trigger, expected) => {
-  const [{ handleNotification }] = ExpoNotifications.setNotificationHandler.mock.lastCall;
-  expect((await handleNotification({ request: { trigger } })).shouldShowBanner).toBe(expected);
-});
+])(
+  'in the foreground, a notification with trigger %j shows a banner: %s',
+  async (trigger, expected) => {
+    const [{ handleNotification }] = ExpoNotifications.setNotificationHandler.mock.lastCall;
+    expect((await handleNotification({ request: { trigger } })).shouldShowBanner).toBe(expected);
+  },
+);
 
 test('the tap that launched the app is reported, and then cleared', () => {
-  ExpoNotifications.getLastNotificationResponse.mockReturnValue(buildResponse({ path: '/booking/b1' }));
+  ExpoNotifications.getLastNotificationResponse.mockReturnValue(
+    buildResponse({ path: '/booking/b1' }),
+  );
   const listener = jest.fn();
   notifications.subscribeToTaps(listener);
   expect(listener.mock.calls).toEqual([['/booking/b1']]);

@@ -12,7 +12,7 @@ import { Page } from '@/ui/components/Page';
 import { Typography } from '@/ui/components/Typography';
 
 import { ClashNotice } from '../ClashNotice';
-import { FlightCard } from '../flight/FlightCard';
+import { BookedFlightCard } from '../flight/BookedFlightCard';
 import { ReminderNotice } from '../ReminderNotice';
 import { BookingMenu } from './BookingMenu';
 import { MainAction } from './MainAction';
@@ -40,7 +40,7 @@ export function BookingPage({ booking }: { booking: Booking }): ReactElement {
       <PassengerCard booking={booking} />
       {isUpcoming && (
         <>
-          {booking.flightNo ? <FlightCard booking={booking} /> : null}
+          {booking.flightNo ? <BookedFlightCard booking={booking} /> : null}
           <ClashNotice booking={booking} now={now} />
           <ReminderNotice />
         </>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { toBookingDraft, validateBookingDraft } from '@/core/bookings/bookingForm';
 import { rebaseArrival } from '@/core/bookings/flight';
@@ -12,8 +13,9 @@ import { FormPage } from '@/ui/components/FormPage';
 import { useLeaveGuard } from '@/ui/interaction/useLeaveGuard';
 
 import { PasteButton } from '../PasteButton';
-import { BookingFields } from './BookingFields';
+import { BookingFields, type TextFieldName } from './BookingFields';
 import { PastedMessage } from './PastedMessage';
+import { SuggestionBar } from './SuggestionBar';
 import type { Prefill } from './usePrefill';
 import { useReminderAccessRequest } from './useReminderAccessRequest';
 
@@ -32,6 +34,8 @@ export function BookingEditor({
   const flights = useCachedItems('flight');
   const requestReminderAccess = useReminderAccessRequest();
   const [bookingId] = useState(() => booking?.id ?? uuid());
+  // Kept after a blur, so that the suggestions stay when the driver puts the keyboard away.
+  const [activeField, setActiveField] = useState<TextFieldName | null>(null);
   const form = useDraft(
     toBookingDraft(booking ?? {}),
     (draft) => validateBookingDraft(draft, booking ? undefined : now),
@@ -65,6 +69,19 @@ export function BookingEditor({
     <FormPage
       title={t(booking ? 'bookingForm.editTitle' : 'bookings.add')}
       hasProblems={form.hasProblems}
+      accessory={
+        activeField && (
+          <SuggestionBar
+            field={activeField}
+            typedText={form.draft[activeField]}
+            onPick={(suggested) => {
+              form.change(suggested);
+              setActiveField(null);
+              Keyboard.dismiss();
+            }}
+          />
+        )
+      }
       onSave={saveBooking}
     >
       {!booking && Object.keys(edits).length === 0 && <PasteButton disabled={form.isDirty} />}
@@ -75,6 +92,7 @@ export function BookingEditor({
         now={now}
         message={message}
         doubtfulFields={doubtfulFields}
+        onFocusField={setActiveField}
       />
     </FormPage>
   );

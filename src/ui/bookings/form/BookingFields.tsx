@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDraft, BookingFormValues } from '@/core/bookings/bookingForm';
 import type { PastedBooking, PastedField } from '@/core/paste/parseBookingMessage';
-import { formatPhone } from '@/core/phone';
 import type { DraftForm } from '@/hooks/useDraft';
 import { AmountInput, LabelledInput, type LabelledInputProps } from '@/ui/components/LabelledInput';
 import { OptionGroup } from '@/ui/components/OptionGroup';
@@ -12,22 +11,16 @@ import { ClashNotice } from '../ClashNotice';
 import { DoubtMark } from './DoubtMark';
 import { PickupTimeInput } from './PickupTimeInput';
 import { ReminderInput } from './ReminderInput';
-import { SuggestionList } from './SuggestionList';
 
-type TextField = Exclude<PastedField, 'pickupAt'>;
-
-const SUGGESTION_KINDS: Partial<Record<TextField, 'passenger' | 'address'>> = {
-  pickupAddress: 'address',
-  dropoffAddress: 'address',
-  passengerName: 'passenger',
-};
+export type TextFieldName = Exclude<PastedField, 'pickupAt'> | 'note';
 
 interface BookingFieldsProps {
   form: DraftForm<BookingDraft, BookingFormValues>;
   bookingId: string;
   now: number;
   message: PastedBooking | undefined;
-  doubtfulFields: readonly PastedField[];
+  doubtfulFields: readonly (keyof BookingDraft)[];
+  onFocusField(field: TextFieldName): void;
 }
 
 export function BookingFields({
@@ -36,18 +29,16 @@ export function BookingFields({
   now,
   message,
   doubtfulFields,
+  onFocusField,
 }: BookingFieldsProps): ReactElement {
   const { t } = useTranslation();
-  // Kept after a blur, so that the suggestions stay when the driver puts the keyboard away.
-  const [suggestingField, setSuggestingField] = useState<TextField | null>(null);
   const { draft } = form;
 
   function renderTextField(
-    field: TextField,
+    field: TextFieldName,
     inputProps: Partial<LabelledInputProps> = {},
     Input = LabelledInput,
   ): ReactElement {
-    const suggestionKind = SUGGESTION_KINDS[field];
     return (
       <DoubtMark isShown={doubtfulFields.includes(field)}>
         <Input
@@ -55,20 +46,10 @@ export function BookingFields({
           isOptional={field !== 'pickupAddress'}
           autoCorrect={false}
           autoComplete="off"
-          onFocus={() => setSuggestingField(field)}
+          onFocus={() => onFocusField(field)}
           {...inputProps}
           {...form.bind(field)}
         />
-        {suggestionKind && field === suggestingField && (
-          <SuggestionList
-            kind={suggestionKind}
-            typedText={draft[field]}
-            onPick={({ text, phone }) => {
-              form.change({ [field]: text, ...(phone && { passengerPhone: formatPhone(phone) }) });
-              setSuggestingField(null);
-            }}
-          />
-        )}
       </DoubtMark>
     );
   }
@@ -100,12 +81,7 @@ export function BookingFields({
         autoCapitalize: 'characters',
         hint: t('bookingForm.flightHint'),
       })}
-      <LabelledInput
-        label={t('bookingForm.fields.note')}
-        isOptional
-        multiline
-        {...form.bind('note')}
-      />
+      {renderTextField('note', { multiline: true })}
     </>
   );
 }

@@ -7,6 +7,8 @@ import { formatClockTime, toMillis, type Instant } from '@/core/time';
 import { Notice } from '@/ui/components/Notice';
 import { OptionGroup } from '@/ui/components/OptionGroup';
 
+import { ReminderNotice, useReminderObstacle } from '../ReminderNotice';
+
 interface ReminderInputProps {
   value: Booking['reminderMin'];
   onChange(reminderMin: Booking['reminderMin']): void;
@@ -21,6 +23,7 @@ export function ReminderInput({
   now,
 }: ReminderInputProps): ReactElement {
   const { t } = useTranslation();
+  const obstacle = useReminderObstacle();
   const fireAt =
     pickupAt && toMillis(pickupAt) > now ? getReminderTime({ pickupAt, reminderMin: value }) : null;
   return (
@@ -37,6 +40,8 @@ export function ReminderInput({
       {fireAt !== null && toMillis(fireAt) <= now && (
         <Notice message={t('bookingForm.leadPassed', { time: formatClockTime(fireAt) })} />
       )}
+      {/* Exact alarms are asked for on saving. */}
+      {obstacle !== 'inexact' && <ReminderNotice />}
     </>
   );
 }

@@ -18,7 +18,7 @@ import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
 import { gap, useIsLargeText } from '@/ui/theme';
 
-import { FlightRow } from '../flight/FlightRow';
+import { BookedFlightLine } from '../flight/BookedFlightLine';
 import { IconCaption } from '../IconCaption';
 import { StatusLabel } from '../StatusLabel';
 import { useBookingText } from '../useBookingText';
@@ -77,7 +77,7 @@ export function UpcomingBookingCard({
           />
         )}
       </Tappable>
-      {booking.flightNo ? <FlightRow booking={booking} /> : null}
+      {booking.flightNo ? <BookedFlightLine booking={booking} /> : null}
     </Card>
   );
 }

@@ -13,8 +13,8 @@ import { gap } from '@/ui/theme';
 import { getFlightTone } from './flightTone';
 import { useBookedFlight } from './useBookedFlight';
 
-/** The last line of a card in the list: the flight's status, and the move that it calls for. */
-export function FlightRow({ booking }: { booking: Booking }): ReactElement {
+/** The last line of a booking's card: the flight's status, and the move that it calls for. */
+export function BookedFlightLine({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const getStatusLabel = useFlightStatusLabel();
   const { info, flight, move, acceptMove } = useBookedFlight(booking);
@@ -24,7 +24,7 @@ export function FlightRow({ booking }: { booking: Booking }): ReactElement {
         label={flight ? `${booking.flightNo} ${getStatusLabel(flight)}` : `${booking.flightNo}`}
         tone={flight && getFlightTone(flight)}
       />
-      {flight && info.staleReason && <Tag label={t('bookingFlight.stale')} />}
+      {flight && info.staleReason && <Tag label={t('info.stale')} />}
       {move && (
         <ActionButton
           variant="link"

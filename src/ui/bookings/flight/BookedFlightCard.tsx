@@ -14,6 +14,7 @@ import { Inline } from '@/ui/components/Inline';
 import { Tag } from '@/ui/components/Tag';
 import { Typography } from '@/ui/components/Typography';
 import { useFlightStatusLabel } from '@/ui/info/flights/useFlightStatusLabel';
+import { UpdatedLine } from '@/ui/info/UpdatedLine';
 
 import { getFlightTone } from './flightTone';
 import { useBookedFlight } from './useBookedFlight';
@@ -25,7 +26,7 @@ const NO_FLIGHT_MESSAGES = {
   ready: 'bookingFlight.notListed',
 } as const;
 
-export function FlightCard({ booking }: { booking: Booking }): ReactElement {
+export function BookedFlightCard({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const { locale, formatDuration } = useFormats();
   const getStatusLabel = useFlightStatusLabel();
@@ -44,21 +45,14 @@ export function FlightCard({ booking }: { booking: Booking }): ReactElement {
         {flight
           ? joinParts([
               pickText(flight.title, locale),
-              t('bookingFlight.scheduled', { time: formatClockTime(flight.scheduledAt) }),
-              flight.hall && t('bookingFlight.hall', { hall: flight.hall }),
+              t('flights.scheduled', { time: formatClockTime(flight.scheduledAt) }),
+              flight.hall && t('flights.hall', { hall: flight.hall }),
               flight.flightNos[0] !== booking.flightNo &&
                 t('bookingFlight.operatedAs', { flightNo: flight.flightNos[0] }),
             ])
           : t(NO_FLIGHT_MESSAGES[info.status])}
       </Typography>
-      {info.fetchedAt !== null && (
-        <Inline wrap>
-          <Typography variant="caption" color="quiet">
-            {t('bookingFlight.updated', { time: formatClockTime(info.fetchedAt) })}
-          </Typography>
-          {info.staleReason && <Tag label={t('bookingFlight.stale')} tone="caution" />}
-        </Inline>
-      )}
+      <UpdatedLine info={info} />
       {move && (
         <>
           <Divider />
