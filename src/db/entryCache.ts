@@ -8,6 +8,7 @@ import {
   type Checkpoint,
 } from './checkpoint';
 import { entrySchema, isNeededAtLaunch, isRecordKey, type Entry } from './entries';
+import { getMonthMarkerKey } from './historyOrder';
 import { MAX_KEYS_PER_CALL, splitIntoBatches, type KeyValueStorage } from './keyValueStorage';
 import { decodeStoredText, quarantineValue, readOrQuarantine } from './quarantine';
 
@@ -82,7 +83,11 @@ export async function openEntryCache({
     async write(changed, nextCheckpoint) {
       const nextIndex = buildLaunchIndex(changed);
       const values: Record<string, string> = {};
-      for (const [key, entry] of changed) values[key] = JSON.stringify(entry);
+      for (const [key, entry] of changed) {
+        values[key] = JSON.stringify(entry);
+        const markerKey = getMonthMarkerKey(entry);
+        if (markerKey && markerKey !== getMonthMarkerKey(entries.get(key))) values[markerKey] = '';
+      }
       if (!isEqual(nextIndex, launchIndex)) values[LAUNCH_INDEX_KEY] = JSON.stringify(nextIndex);
       if (!isEqual(nextCheckpoint, checkpoint))
         values[CHECKPOINT_KEY] = JSON.stringify(nextCheckpoint);

@@ -21,6 +21,8 @@ export interface RecordState {
   unsentEntries: readonly Entry[];
   /** Until `loaded`, the lists hold only recent records. */
   history: 'loading' | 'loaded' | 'failed';
+  /** `shifts` holds every shift that started at or after this time. */
+  completeSince: number;
   unreadableCount: number;
 }
 
@@ -32,6 +34,7 @@ export const EMPTY_RECORD_STATE: RecordState = {
   bookings: [],
   unsentEntries: [],
   history: 'loading',
+  completeSince: Infinity,
   unreadableCount: 0,
 };
 

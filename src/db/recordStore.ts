@@ -6,7 +6,7 @@ import { ensureAfter, type Instant } from '@/core/time';
 import type { Checkpoint } from './checkpoint';
 import {
   getEntryKey,
-  isRecordKey,
+  LAUNCH_WINDOW_MS,
   toRecordKey,
   type Entry,
   type EntryOf,
@@ -14,6 +14,7 @@ import {
 } from './entries';
 import { openEntryCache } from './entryCache';
 import { upgradeFormat } from './formatUpgrades';
+import { orderHistory } from './historyOrder';
 import { splitIntoBatches, type KeyValueStorage } from './keyValueStorage';
 import { isQuarantineKey } from './quarantine';
 import { applyEntries, EMPTY_RECORD_STATE, type RecordState } from './recordState';
@@ -21,7 +22,9 @@ import type { ReadableState } from './storedValue';
 import { createTaskQueue } from './taskQueue';
 
 /** Small enough that a fare logged during the history load does not wait noticeably. */
-const HISTORY_BATCH_SIZE = 20;
+const HISTORY_BATCH_SIZE = 10;
+/** Screens get the history in stages of this many records, newest first. */
+const HISTORY_STAGE_SIZE = 200;
 
 export interface RecordTransaction {
   /** The state before this transaction. */
@@ -53,7 +56,10 @@ export async function openRecordStore(
   storage: KeyValueStorage,
   now: () => number,
 ): Promise<RecordStore> {
-  const { setState, ...readable } = createStore<RecordState>(() => EMPTY_RECORD_STATE);
+  const { setState, ...readable } = createStore<RecordState>(() => ({
+    ...EMPTY_RECORD_STATE,
+    completeSince: now() - LAUNCH_WINDOW_MS,
+  }));
   const enqueue = createTaskQueue();
   const unpublished = new Map<string, Entry>();
   const unsent = new Map<string, Entry>();
@@ -109,13 +115,18 @@ export async function openRecordStore(
   async function readHistory(): Promise<void> {
     try {
       setState({ history: 'loading' });
-      const recordKeys = (await storage.getAllKeys()).filter(isRecordKey);
-      for (const batch of splitIntoBatches(recordKeys, HISTORY_BATCH_SIZE)) {
-        await enqueueWhileOpen(() => cache.load(batch));
+      const order = orderHistory(await storage.getAllKeys());
+      for (const stage of splitIntoBatches(order, HISTORY_STAGE_SIZE)) {
+        publishEntries();
+        const loadedSince = stage[0]?.startedBefore ?? Infinity;
+        setState((state) => ({ completeSince: Math.min(state.completeSince, loadedSince) }));
+        for (const batch of splitIntoBatches(stage, HISTORY_BATCH_SIZE)) {
+          await enqueueWhileOpen(() => cache.load(batch.map((item) => item.key)));
+        }
       }
       const unreadableCount = (await storage.getAllKeys()).filter(isQuarantineKey).length;
       publishEntries();
-      setState({ history: 'loaded', unreadableCount });
+      setState({ history: 'loaded', completeSince: -Infinity, unreadableCount });
     } catch (error) {
       historyLoad = undefined;
       setState({ history: 'failed' });

@@ -13,8 +13,8 @@ import { readShifts } from './shiftRows';
 import { bookings, profiles, shifts, vehicles } from './tables';
 import { readVehicles } from './vehicles';
 
-/** The phone stores a page in one call, which takes at most 200 keys. */
-const PAGE_SIZE = 100;
+/** The phone stores a page in one call of at most 200 keys, and a shift takes two. */
+const PAGE_SIZE = 90;
 const RECENT_RECORD_COUNT = 20;
 const SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 

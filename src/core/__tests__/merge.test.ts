@@ -38,8 +38,8 @@ const createVersions = (extraFields) =>
 const versions = createVersions();
 const conflictingVersions = createVersions({ startAt: stamps, deletedAt: fc.option(stamps) });
 
-test('the merge is commutative', () => {
-  fc.assert(
+test('the merge is commutative', async () => {
+  await fc.assert(
     fc.property(conflictingVersions, conflictingVersions, (first, second) => {
       expect(mergeShifts(first, second)).toEqual(mergeShifts(second, first));
     }),
@@ -47,8 +47,8 @@ test('the merge is commutative', () => {
   );
 });
 
-test('the merge is associative', () => {
-  fc.assert(
+test('the merge is associative', async () => {
+  await fc.assert(
     fc.property(versions, versions, versions, (first, second, third) => {
       expect(mergeShifts(mergeShifts(first, second), third)).toEqual(
         mergeShifts(first, mergeShifts(second, third)),
@@ -57,8 +57,8 @@ test('the merge is associative', () => {
   );
 });
 
-test('the merge gives a valid shift whichever phones the start and end come from', () => {
-  fc.assert(
+test('the merge gives a valid shift whichever phones the start and end come from', async () => {
+  await fc.assert(
     fc.property(conflictingVersions, conflictingVersions, (first, second) => {
       expect(shiftSchema.safeParse(mergeShifts(first, second)).success).toBe(true);
     }),

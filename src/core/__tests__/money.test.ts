@@ -35,8 +35,8 @@ test.each([
   expect(parseAmount(text)).toEqual({ ok: false, problem });
 });
 
-test('a formatted amount parses back to itself', () => {
-  fc.assert(
+test('a formatted amount parses back to itself', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 0, max: 9_999_999 }), (tenths) => {
       expect(parseAmount(formatHkd(tenths / 10))).toEqual({ ok: true, value: tenths / 10 });
     }),

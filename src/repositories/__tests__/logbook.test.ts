@@ -94,3 +94,22 @@ test('launch reads recent shifts only, and loadHistory the rest', async () => {
   await reopened.loadHistory();
   expect(reopened.getState().shifts).toEqual(records.getState().shifts);
 });
+
+test('while the history loads, every shift from completeSince on is in the state', async () => {
+  for (let day = 0; day < 700; day += 1) {
+    await logbook.shifts.stop(await logbook.shifts.start());
+    clock.advance(24 * HOUR_MS);
+  }
+  const reopened = await openRecordStore(storage, clock.now);
+  const states = [];
+  reopened.subscribe((state) => states.push(state));
+  await reopened.loadHistory();
+
+  expect(new Set(states.map((state) => state.completeSince)).size).toBeGreaterThan(3);
+  for (const { shifts, completeSince } of states) {
+    const isCovered = (shift) => Date.parse(shift.startAt) >= completeSince;
+    expect(shifts.filter(isCovered)).toHaveLength(
+      records.getState().shifts.filter(isCovered).length,
+    );
+  }
+});

@@ -27,8 +27,8 @@ const textArbitrary = fc
 
 const fillToLimit = (text: string) => ''.padEnd(MAX_BOOKING_NOTE_LENGTH, text);
 
-test('every value that is read passes the booking schema', () => {
-  fc.assert(
+test('every value that is read passes the booking schema', async () => {
+  await fc.assert(
     fc.property(textArbitrary, nowArbitrary, (text, now) => {
       const { fields } = parseBookingMessage(text, now).value;
       const values = Object.entries(fields).filter(([, value]) => value !== null);
@@ -41,8 +41,8 @@ test('every value that is read passes the booking schema', () => {
   );
 });
 
-test('a pickup time is never before the current minute', () => {
-  fc.assert(
+test('a pickup time is never before the current minute', async () => {
+  await fc.assert(
     fc.property(textArbitrary, nowArbitrary, (text, now) => {
       const { pickupAt } = parseBookingMessage(`0630 ${text}`, now).value.fields;
 
@@ -51,7 +51,7 @@ test('a pickup time is never before the current minute', () => {
   );
 });
 
-test('a time up to 80 days ahead is read back from each common spelling', () => {
+test('a time up to 80 days ahead is read back from each common spelling', async () => {
   const formats = [
     'D/M HHmm',
     'YYYY-MM-DD HH:mm',
@@ -61,7 +61,7 @@ test('a time up to 80 days ahead is read back from each common spelling', () => 
   ];
   const leadMinutes = fc.integer({ min: 1, max: (80 * DAY_MS) / MINUTE_MS });
 
-  fc.assert(
+  await fc.assert(
     fc.property(nowArbitrary, leadMinutes, fc.constantFrom(...formats), (now, minutes, format) => {
       const expected = toInstant(now + minutes * MINUTE_MS);
       const text = `${toWallClock(expected).format(format)} 太古城>機場 2人 $1200 9123 4567`;
@@ -72,8 +72,8 @@ test('a time up to 80 days ahead is read back from each common spelling', () => 
   );
 });
 
-test('full-width characters give the same result as half-width ones', () => {
-  fc.assert(
+test('full-width characters give the same result as half-width ones', async () => {
+  await fc.assert(
     fc.property(textArbitrary, nowArbitrary, (text, now) => {
       const fullWidth = text.replace(/[!-~]/g, (character) =>
         String.fromCharCode(character.charCodeAt(0) + 0xfee0),
@@ -85,8 +85,8 @@ test('full-width characters give the same result as half-width ones', () => {
 });
 
 // Repetition is what makes a pattern backtrack. Catastrophic backtracking at this length never ends.
-test('a repetitive text at the length limit is read to its end', () => {
-  fc.assert(
+test('a repetitive text at the length limit is read to its end', async () => {
+  await fc.assert(
     fc.property(textArbitrary, (text) => {
       expect(parseBookingMessage(fillToLimit(text), Date.UTC(2027, 0)).ok).toBe(true);
     }),
