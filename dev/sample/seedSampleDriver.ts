@@ -1,18 +1,25 @@
 import type { Vehicle } from '@/core/contract/vehicle';
-import { DAY_MS, formatIsoDate, getWeekdayIndex, toInstant } from '@/core/time';
+import { combineDateAndTime, DAY_MS, formatIsoDate, getWeekdayIndex, toInstant } from '@/core/time';
 import { findOrCreateUser } from '@server/auth/users';
 import type { ApiParts } from '@server/parts';
+import { saveBooking } from '@server/records/bookings';
 import { readProfile, saveProfile } from '@server/records/profiles';
 import { saveShift } from '@server/records/shifts';
 import { writeAsUser } from '@server/records/userWrite';
 import { saveVehicle } from '@server/records/vehicles';
 
 import { SAMPLE_DRIVER_EMAIL } from '../defaults';
+import { generateBooking } from './bookings';
 import { generateNightShift } from './nightShift';
 import { createSeededRandom } from './random';
 
 const HISTORY_DAYS = 92;
 const SUNDAY = 6;
+const BOOKING_TIMES = [
+  [-2, '18:15'],
+  [1, '19:30'],
+  [2, '04:30'],
+] as const;
 
 /** Gives the sample driver three months of night shifts, unless the account has a profile. */
 export async function seedSampleDriver({ database, now }: ApiParts): Promise<void> {
@@ -40,6 +47,13 @@ export async function seedSampleDriver({ database, now }: ApiParts): Promise<voi
     const shift = generateNightShift(random, formatIsoDate(day), vehicle);
     if (getWeekdayIndex(day) === SUNDAY || shift.endUpdatedAt > toInstant(now())) continue;
     await writeAsUser(database, user.id, (write) => saveShift(write, shift));
+  }
+
+  for (const [daysAhead, clockTime] of BOOKING_TIMES) {
+    const pickupAt = combineDateAndTime(formatIsoDate(now() + daysAhead * DAY_MS), clockTime);
+    await writeAsUser(database, user.id, (write) =>
+      saveBooking(write, generateBooking(random, { pickupAt })),
+    );
   }
 
   await writeAsUser(database, user.id, (write) =>
