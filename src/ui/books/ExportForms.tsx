@@ -9,7 +9,6 @@ import { toInstant, toMillis } from '@/core/time';
 import { useDriver, useRecords } from '@/hooks/useServices';
 import type { ExportOptions } from '@/services/books';
 import { Card, Divider } from '@/ui/components/Card';
-import { Columns } from '@/ui/components/Columns';
 import { DateTimeInput } from '@/ui/components/DateTimeInput';
 import { FigureLine } from '@/ui/components/FigureLine';
 import { Typography } from '@/ui/components/Typography';
@@ -21,12 +20,18 @@ import { PeriodStepper } from './PeriodStepper';
 interface ExportPreviewProps {
   range: Pick<Period, 'startAt' | 'endAt'>;
   now: number;
+  description: string;
   label: string;
   onExport(options: ExportOptions): Promise<void>;
 }
 
 /** The totals that the file will hold, and the button that shares it. */
-function ExportPreview({ range, now, ...buttonProps }: ExportPreviewProps): ReactElement {
+function ExportPreview({
+  range,
+  now,
+  description,
+  ...buttonProps
+}: ExportPreviewProps): ReactElement {
   const { t } = useTranslation();
   const shifts = selectShiftsInPeriod(
     useRecords((state) => state.shifts),
@@ -50,6 +55,7 @@ function ExportPreview({ range, now, ...buttonProps }: ExportPreviewProps): Reac
           </>
         )}
       </Card>
+      <Typography color="quiet">{description}</Typography>
       <View style={styles.action}>
         <ExportButton {...buttonProps} disabled={shifts.length === 0} />
       </View>
@@ -74,25 +80,23 @@ export function CsvExportForm({ initialPeriod, now }: ExportFormProps): ReactEle
   };
   return (
     <>
-      <Typography color="quiet">{t('exporting.csvDescription')}</Typography>
-      <Columns>
-        <DateTimeInput
-          isDateOnly
-          label={t('exporting.from')}
-          value={firstDayAt}
-          onChange={setFirstDayAt}
-        />
-        <DateTimeInput
-          isDateOnly
-          label={t('exporting.to')}
-          value={lastDayAt}
-          onChange={setLastDayAt}
-          error={range.endAt <= range.startAt ? t('exporting.endBeforeStart') : undefined}
-        />
-      </Columns>
+      <DateTimeInput
+        isDateOnly
+        label={t('exporting.from')}
+        value={firstDayAt}
+        onChange={setFirstDayAt}
+      />
+      <DateTimeInput
+        isDateOnly
+        label={t('exporting.to')}
+        value={lastDayAt}
+        onChange={setLastDayAt}
+        error={range.endAt <= range.startAt ? t('exporting.endBeforeStart') : undefined}
+      />
       <ExportPreview
         range={range}
         now={now}
+        description={t('exporting.csvDescription')}
         label={t('exporting.shareCsv')}
         onExport={(options) => books.shareShiftsCsv(range, options)}
       />
@@ -106,11 +110,11 @@ export function TaxSummaryForm({ initialPeriod, now }: ExportFormProps): ReactEl
   const [taxYear, setTaxYear] = useState(getPeriod('taxYear', initialPeriod.startAt));
   return (
     <>
-      <Typography color="quiet">{t('exporting.pdfDescription')}</Typography>
       <PeriodStepper label={t('books.taxYear')} period={taxYear} now={now} onChange={setTaxYear} />
       <ExportPreview
         range={taxYear}
         now={now}
+        description={t('exporting.pdfDescription')}
         label={t('exporting.sharePdf')}
         onExport={(options) => books.shareTaxSummary(taxYear, options)}
       />

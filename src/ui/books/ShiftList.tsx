@@ -19,6 +19,7 @@ import { GoalCard } from './GoalCard';
 import { OverviewCard } from './OverviewCard';
 import { ShiftDay } from './ShiftDay';
 import { useOverview } from './useOverview';
+import { useSavedShiftEffect } from './useSavedShiftEffect';
 
 function EmptyPeriod(): ReactElement {
   const { t } = useTranslation();
@@ -61,6 +62,12 @@ export function ShiftList({
     setSelectedStartAt(null);
     onChangePeriod(nextPeriod);
   }
+
+  // A saved shift that stayed out of sight would look lost, and be added a second time.
+  useSavedShiftEffect(({ startAt }) => {
+    if (!isInPeriod(startAt, selected?.period ?? period))
+      changePeriod(getPeriod(period.unit, startAt));
+  });
 
   const header = (
     <View style={styles.header}>
