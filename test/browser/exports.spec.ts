@@ -153,7 +153,7 @@ test('Settings exports every kind of record', async ({ phone, account }) => {
   await openShiftList({ phone, account }, [
     buildClosedShift('2020-06-01 17:00', { incomeHkd: 900 }),
   ]);
-  await phone.openPath('/settings');
+  await phone.openPath('/settings/privacy');
   const { bytes } = await downloadFile(phone, 'Export all my records');
 
   const tables = Object.entries(unzipSync(bytes)).map(([name, content]) => [

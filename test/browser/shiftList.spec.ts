@@ -1,41 +1,12 @@
-import AxeBuilder from '@axe-core/playwright';
-
-import { addHours, buildClosedShift, buildTimedFare } from '../support/books';
+import { buildClosedShift } from '../support/books';
 import { expect, test } from '../support/browser';
-import { buildExpense, buildIncome, toHongKongInstant } from '../support/records';
-import { openShiftList } from '../support/shiftList';
-
-const TWO_WEEKS = [
-  buildClosedShift('2027-01-25 17:00', { hours: 10, incomeHkd: 1200, rentHkd: 400 }),
-  buildClosedShift('2027-02-01 17:00', {
-    incomeLines: [
-      buildIncome({ amountHkd: 1300 }),
-      buildIncome({ amountHkd: 500, method: 'octopus' }),
-    ],
-    expenseLines: [
-      buildExpense({ amountHkd: 450, kind: 'rent' }),
-      buildExpense({ amountHkd: 100 }),
-    ],
-  }),
-  buildClosedShift('2027-02-02 17:00', { hours: 8, incomeHkd: 200, rentHkd: 450 }),
-];
-
-/** Shifts from 17:00 on consecutive days, each with a fare of 50 at 17:30 and one of 300 at 19:30. */
-function buildDailyShifts(firstDate, count) {
-  return Array.from({ length: count }, (_, index) => {
-    const date = addHours(firstDate, 24 * index).slice(0, 10);
-    const incomeLines = [
-      buildTimedFare(toHongKongInstant(`${date} 17:30`), 50),
-      buildTimedFare(toHongKongInstant(`${date} 19:30`), 300),
-    ];
-    return buildClosedShift(`${date} 17:00`, { hours: 3, incomeLines });
-  });
-}
-
-async function findSeriousViolations({ page }) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-}
+import { buildIncome, toHongKongInstant } from '../support/records';
+import {
+  buildDailyShifts,
+  findSeriousViolations,
+  openShiftList,
+  TWO_WEEKS,
+} from '../support/shiftList';
 
 test('an empty period says so and offers to add a shift', async ({ phone, account }) => {
   await openShiftList({ phone, account }, []);
@@ -171,6 +142,7 @@ test('a shift added to another week brings that week into view', async ({ phone,
   await phone.tapButton('Add a past shift');
   await phone.fillField('Total income', '1200');
   await phone.tapButton('Save');
+  await phone.tapButton('Done');
   await expect(phone.getByTestId('shift-row')).toHaveText([/^Sun 31 Jan.*1,200$/]);
 });
 
@@ -187,62 +159,24 @@ test('a shift is marked until it is uploaded', async ({ phone, account }) => {
   await expect(marks).toHaveCount(0);
 });
 
-async function setGoal(phone, amountText) {
-  await phone.chooseOption('Month');
-  await phone.tapButton('Set a monthly goal');
-  await phone.fillField('Net to earn each month', amountText);
-  await phone.tapDialogButton('Save');
-}
-
-test('a goal shows what each remaining shift must net, also after a restart', async ({
+test('an unreadable shift is reported, and comes back from the server', async ({
   phone,
   account,
 }) => {
   await openShiftList({ phone, account }, TWO_WEEKS);
-  await setGoal(phone, '$23,000');
-  await expect(phone.getByTestId('goal-card')).toContainText('4%');
+  await expect(phone.getByTestId('shift-row')).toHaveCount(2);
+  await expect(phone.getText('Restoring')).toHaveCount(0);
+  await phone.page.evaluate(async (key) => {
+    const awaitResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const { name } = (await indexedDB.databases()).find((info) => info.name.startsWith('account-'));
+    const database = await awaitResult(indexedDB.open(name));
+    const [storeName] = database.objectStoreNames;
+    const transaction = database.transaction(storeName, 'readwrite');
+    transaction.objectStore(storeName).put('{', key);
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  }, `shift:${TWO_WEEKS[1].id}`);
   await phone.page.reload();
-  await phone.chooseOption('Month');
-  await expect(phone.getByTestId('goal-card')).toContainText(
-    'HK$22,000 to go. Net HK$1,000 in each of the 22 shifts left.',
-  );
-});
-
-test('a goal of zero is refused beside its field', async ({ phone, account }) => {
-  await openShiftList({ phone, account }, []);
-  await setGoal(phone, '0');
-  await expect(phone.page.getByRole('alert')).toHaveText('Enter an amount above 0.');
-});
-
-test('a goal can be removed', async ({ phone, account }) => {
-  await openShiftList({ phone, account }, []);
-  await setGoal(phone, '20000');
-  await phone.getByTestId('goal-card').click();
-  await phone.tapDialogButton('Remove goal');
-  await expect(phone.getButton('Set a monthly goal')).toBeVisible();
-});
-
-test('Best hours says when there are too few shifts', async ({ phone, account }) => {
-  await openShiftList({ phone, account }, buildDailyShifts('2025-06-02', 3));
-  await phone.tapButton('Best hours');
-  await expect(phone.getText('after 10 such shifts, and you have 3')).toBeVisible();
-});
-
-test('Best hours gives the takings of each weekday and hour', async ({ openPhone, account }) => {
-  const phone = await openPhone({ colorScheme: 'dark' });
-  await openShiftList({ phone, account }, buildDailyShifts('2025-06-02', 14));
-  await phone.tapButton('Best hours');
-  await expect(phone.getByTestId('top-hour').first()).toHaveText(/19:00–20:00HK\$300$/);
-  await expect(phone.page.getByLabel('Tue 17:00–18:00, HK$50 an hour')).toBeVisible();
-  expect(await findSeriousViolations(phone)).toEqual([]);
-});
-
-test('the handover sheet is shared as text', async ({ phone, account }) => {
-  await openShiftList({ phone, account }, TWO_WEEKS);
-  await phone.getByTestId('shift-row').filter({ hasText: 'Mon 1 Feb' }).click();
-  await phone.tapButton('Handover');
-  await phone.tapDialogButton('Share');
-  expect(await phone.readDeviceLog('shareText')).toEqual([
-    expect.stringContaining('Cash in hand: HK$1,300\nOctopus (1): HK$500'),
-  ]);
+  await expect(phone.page.getByRole('alert')).toContainText('damaged');
+  await expect(phone.getByTestId('shift-row')).toHaveCount(2);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addHours } from '../support/books';
 import { prepareSignedInPorts, renderApp } from './renderApp';
@@ -40,5 +40,5 @@ test('a shift opens its handover sheet', async () => {
 test('a bar is a button that names its day and net', async () => {
   await renderWithShift('/shifts', 0);
   await pressButton(/, Net HK\$1,000 · 1 shift$/);
-  await waitFor(() => expect(screen.getByTestId('selected-bar')).toBeOnTheScreen());
+  expect(await screen.findByTestId('selected-bar')).toBeOnTheScreen();
 });

@@ -48,7 +48,6 @@ export const exporting = defineMessages({
     },
     expenseType: 'Expense',
     priceModes: { fixed: 'Fixed', hourly: 'Hourly', none: 'No price' },
-    statuses: { upcoming: 'Upcoming', done: 'Done', cancelled: 'Cancelled' },
   },
   zh: {
     title: '匯出',
@@ -95,7 +94,6 @@ export const exporting = defineMessages({
     },
     expenseType: '支出',
     priceModes: { fixed: '一口價', hourly: '包鐘', none: '未定價' },
-    statuses: { upcoming: '即將開始', done: '已完成', cancelled: '已取消' },
   },
 });
 

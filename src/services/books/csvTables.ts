@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { getBookingStatus } from '@/core/bookings/schedule';
 import type { MonthlyGoal } from '@/core/books/goal';
 import { isDuringShift } from '@/core/books/timedFares';
 import type { Booking } from '@/core/contract/booking';
@@ -72,7 +73,7 @@ export function formatShiftsCsv(shifts: readonly Shift[], now: number, t: TFunct
   ]);
 }
 
-export function formatBookingsCsv(bookings: readonly Booking[], t: TFunction): string {
+export function formatBookingsCsv(bookings: readonly Booking[], now: number, t: TFunction): string {
   return formatTable(bookings, [
     [t('exporting.columns.pickupAt'), (booking) => formatDateTime(booking.pickupAt)],
     [t('exporting.columns.passenger'), (booking) => booking.passengerName],
@@ -83,7 +84,10 @@ export function formatBookingsCsv(bookings: readonly Booking[], t: TFunction): s
     [t('exporting.columns.priceMode'), (booking) => t(`exporting.priceModes.${booking.priceMode}`)],
     [t('exporting.columns.flight'), (booking) => booking.flightNo],
     [t('exporting.columns.reminder'), (booking) => booking.reminderMin],
-    [t('exporting.columns.status'), (booking) => t(`exporting.statuses.${booking.status}`)],
+    [
+      t('exporting.columns.status'),
+      (booking) => t(`bookings.statuses.${getBookingStatus(booking, now)}`),
+    ],
     [t('exporting.columns.note'), (booking) => booking.note],
   ]);
 }

@@ -1,5 +1,6 @@
 const STYLES = `
   @page { size: A4; margin: 14mm; }
+  html { color-scheme: only light; background: #FFFFFF; }
   body { margin: 0; color: #15202B; font: 10pt/1.35 -apple-system, 'PingFang HK', sans-serif; }
   @media screen { body { max-width: 182mm; margin: auto; padding: 12pt; } }
   h1 { margin: 0 0 8pt; padding-bottom: 4pt; border-bottom: 3pt solid #FFC21A; font-size: 18pt; }

@@ -83,14 +83,15 @@ export async function openBooksServices(context: DriverContext): Promise<BooksSe
       const now = clock.now();
       const files = {
         'shifts.csv': strToU8(formatShiftsCsv(shifts, now, i18n.t)),
-        'bookings.csv': strToU8(formatBookingsCsv(bookings, i18n.t)),
+        'bookings.csv': strToU8(formatBookingsCsv(bookings, now, i18n.t)),
         'vehicles.csv': strToU8(formatVehiclesCsv(vehicles, i18n.t)),
         'profile.csv': strToU8(formatProfileCsv(profile, goal.getState(), i18n.t)),
       };
       await fileSharing.shareFile({
         name: `${buildBaseName(`records-${formatIsoDate(now)}`, options)}.zip`,
         mimeType: 'application/zip',
-        content: zipSync(files, { level: 1 }),
+        // Uncompressed: deflate is five times slower without a JIT, and ten years is only 11 MB.
+        content: zipSync(files, { level: 0 }),
       });
     },
 

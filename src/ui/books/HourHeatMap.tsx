@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: corner.tag,
   },
-  rate: { fontFamily: FIGURE_FONT },
+  rate: { fontFamily: FIGURE_FONT, marginHorizontal: -gap.xs },
   legend: { justifyContent: 'flex-end', columnGap: gap.xs, marginTop: gap.sm },
   swatch: { width: 20, height: 14, borderRadius: corner.tag / 2 },
 });

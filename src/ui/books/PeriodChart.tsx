@@ -13,7 +13,7 @@ import { BarChart, type Bar } from '@/ui/components/BarChart';
 import { Inline } from '@/ui/components/Inline';
 import { RoundButton } from '@/ui/components/RoundButton';
 import { Typography } from '@/ui/components/Typography';
-import { corner, gap, usePalette } from '@/ui/theme';
+import { corner, gap, useIsLargeText, usePalette } from '@/ui/theme';
 
 const CHART_HEIGHT = 72;
 
@@ -31,6 +31,7 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
   const { subperiods, selected, now, onSelect, onChangePeriod } = props;
   const { t, i18n } = useTranslation();
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const highlighted = selected ?? subperiods.findLast(({ shifts }) => shifts.length > 0);
 
   function describeTotals({ shifts, totals }: PeriodSummary): string {
@@ -57,7 +58,7 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
         />
       </View>
       {selected && (
-        <Inline wrap style={[styles.selection, { backgroundColor: palette.key }]}>
+        <Inline wrap={isLargeText} style={[styles.selection, { backgroundColor: palette.key }]}>
           <View accessible role="status" testID="selected-bar" style={styles.figures}>
             <Typography variant="strong">{formatPeriodName(selected.period, now, i18n)}</Typography>
             <Typography variant="caption">{describeTotals(selected)}</Typography>

@@ -139,7 +139,7 @@ export function BarChart({ bars, height, onPressBar }: BarChartProps): ReactElem
         <View
           style={[
             styles.zeroLine,
-            { top: valueLabelHeight + scale.zeroY, backgroundColor: palette.quiet },
+            { top: valueLabelHeight + scale.zeroY, backgroundColor: palette.line },
           ]}
         />
       )}
@@ -153,5 +153,11 @@ const styles = StyleSheet.create({
   column: { flex: 1, minWidth: 0, justifyContent: 'flex-start', gap: gap.xs },
   label: { marginHorizontal: -gap.xl, pointerEvents: 'none' },
   valueLabel: { position: 'absolute', left: 0, right: 0 },
-  zeroLine: { position: 'absolute', left: 0, right: 0, height: 1 },
+  zeroLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: MIN_BAR_HEIGHT,
+    marginTop: -MIN_BAR_HEIGHT,
+  },
 });
