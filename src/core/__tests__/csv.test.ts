@@ -30,9 +30,9 @@ test('a negative number stays a number', () => {
   expect(parseCsv(formatCsv([[-80.5]]))).toEqual([['-80.5']]);
 });
 
-test('any text is read back in its own cell, with at most an apostrophe added', () => {
+test('any text is read back in its own cell, with at most an apostrophe added', async () => {
   const unit = fc.constantFrom(...'",;\t\r\n =+-@\'a隧𠝹');
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit }), (text) => {
       const rows = parseCsv(formatCsv([['start', text, 'end']]));
       expect([[['start', text, 'end']], [['start', `'${text}`, 'end']]]).toContainEqual(rows);

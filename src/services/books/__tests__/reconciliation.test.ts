@@ -53,8 +53,8 @@ function createShiftsArbitrary(unit) {
   return fc.array(shiftArbitrary, { maxLength: 30, size: 'max' });
 }
 
-function checkOverviews(unit, checkOverview) {
-  fc.assert(
+async function checkOverviews(unit, checkOverview) {
+  await fc.assert(
     fc.property(createShiftsArbitrary(unit), (shifts) => {
       checkOverview(buildOverview(shifts, getPeriod(unit, BOUNDARY), NOW), shifts);
     }),
@@ -77,23 +77,23 @@ test.each([
   ['days', 'week'],
   ['weeks', 'month'],
   ['months', 'taxYear'],
-])('the %s add up to the %s', (_subperiodName, unit) => {
-  checkOverviews(unit, ({ subperiods, totals }) => {
+])('the %s add up to the %s', async (_subperiodName, unit) => {
+  await checkOverviews(unit, ({ subperiods, totals }) => {
     expect(sumDisplayed(subperiods.map((subperiod) => subperiod.totals))).toEqual(
       sumDisplayed([totals]),
     );
   });
 });
 
-test("the list's day totals add up to the month", () => {
-  checkOverviews('month', ({ shifts, totals }) => {
+test("the list's day totals add up to the month", async () => {
+  await checkOverviews('month', ({ shifts, totals }) => {
     const dayTotals = groupShiftsByDay(shifts).map((day) => sumShifts(day, NOW));
     expect(sumDisplayed(dayTotals)).toEqual(sumDisplayed([totals]));
   });
 });
 
-test.each(['week', 'month', 'taxYear'])('every shift is in exactly one %s', (unit) => {
-  checkOverviews(unit, (_overview, shifts) => {
+test.each(['week', 'month', 'taxYear'])('every shift is in exactly one %s', async (unit) => {
+  await checkOverviews(unit, (_overview, shifts) => {
     const counted = [-1, 0, 1].flatMap(
       (offset) => buildOverview(shifts, getPeriod(unit, BOUNDARY, offset), NOW).shifts,
     );
@@ -101,8 +101,8 @@ test.each(['week', 'month', 'taxYear'])('every shift is in exactly one %s', (uni
   });
 });
 
-test('the methods add up to the income, and the kinds to the expenses', () => {
-  checkOverviews('taxYear', ({ shifts, totals }) => {
+test('the methods add up to the income, and the kinds to the expenses', async () => {
+  await checkOverviews('taxYear', ({ shifts, totals }) => {
     const sums = [sumIncomeByMethod(shifts), sumExpensesByKind(shifts)].map((categories) =>
       sumTenths(categories.map(({ amountHkd }) => formatAmount(amountHkd))),
     );
@@ -113,9 +113,9 @@ test('the methods add up to the income, and the kinds to the expenses', () => {
 test.each([
   ['en', ['Income (HK$)', 'Expense (HK$)', 'Net (HK$)']],
   ['zh-Hant', ['收入（港元）', '支出（港元）', '淨額（港元）']],
-])('the CSV in %s adds up to the screen', (locale, headers) => {
+])('the CSV in %s adds up to the screen', async (locale, headers) => {
   const { t } = createI18n(locale);
-  checkOverviews('taxYear', ({ shifts, totals }) => {
+  await checkOverviews('taxYear', ({ shifts, totals }) => {
     const rows = parse(formatShiftsCsv(shifts, NOW, t), { bom: true, columns: true });
     const sums = headers.map((header) => sumTenths(rows.map((row) => row[header])));
     expect(sums).toEqual(sumDisplayed([totals]));
