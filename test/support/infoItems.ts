@@ -1,9 +1,11 @@
 import { infoItemSchema } from '@/core/contract/info';
 
+import { toHongKongInstant } from './records';
+
 let nextId = 0;
 
 /** Milliseconds since the epoch for a Hong Kong `YYYY-MM-DD HH:mm`. */
-export const parseHongKongTime = (text) => Date.parse(`${text.replace(' ', 'T')}:00+08:00`);
+export const parseHongKongTime = (text) => Date.parse(toHongKongInstant(text));
 
 /** A valid InfoItem. `fields` needs only those of the kind's own fields that have no default. */
 export function buildInfoItem(kind, fields = {}) {

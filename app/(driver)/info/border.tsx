@@ -10,7 +10,7 @@ export default function BorderRoute(): ReactElement {
   return (
     <InfoListPage
       info={info}
-      items={listCrossings(info.items, info.now, info.staleReason === null)}
+      items={listCrossings(info.items, info.now, info.fetchedAt)}
       renderItem={(crossing) => <CrossingRow crossing={crossing} now={info.now} />}
     />
   );

@@ -5,6 +5,7 @@ import { findFlightsInWindow, getArrivalAt, searchFlights } from '@/core/info/fl
 import { useInfo } from '@/hooks/useInfo';
 import { Card } from '@/ui/components/Card';
 import { Typography } from '@/ui/components/Typography';
+import { AlertSettings } from '@/ui/info/AlertSettings';
 import { ArrivalsChart } from '@/ui/info/flights/ArrivalsChart';
 import {
   ArrivalWindowInput,
@@ -36,6 +37,7 @@ export default function FlightsRoute(): ReactElement {
       renderItem={(flight) => <FlightRow flight={flight} />}
       getHeading={(flight) => formatRelativeDay(getArrivalAt(flight), now)}
       emptyMessage={isSearching ? t('flights.noMatch') : t('flights.noneInWindow')}
+      trailer={<AlertSettings topics={['airport']} />}
       header={
         <>
           <SearchInput label={t('flights.search')} value={query} onChange={setQuery} />

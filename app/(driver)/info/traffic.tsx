@@ -30,12 +30,8 @@ export default function TrafficRoute(): ReactElement {
         return status === 'incident' ? t('traffic.incidents') : t('traffic.notices');
       }}
       emptyMessage={current.length > 0 ? t('info.noMatch') : t('traffic.clear')}
-      header={
-        <>
-          <SearchInput label={t('traffic.search')} value={query} onChange={setQuery} />
-          <AlertSettings topics={['traffic']} />
-        </>
-      }
+      header={<SearchInput label={t('traffic.search')} value={query} onChange={setQuery} />}
+      trailer={<AlertSettings topics={['traffic']} />}
     />
   );
 }

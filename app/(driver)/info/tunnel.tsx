@@ -21,13 +21,13 @@ export default function TunnelsRoute(): ReactElement {
   return (
     <Page
       title={t('info.kinds.tunnel')}
-      headerAction={refreshButton}
+
       refreshControl={refreshControl}
     >
       <View style={{ gap: gap.sm }}>
-        <ListPreamble info={info} />
+        <ListPreamble info={info} refreshButton={refreshButton} />
         {info.status === 'failed' && <Notice message={t('tunnelInfo.loadFailed')} />}
-        <HarbourTimes items={info.items} />
+        <HarbourTimes items={info.items} now={info.now} />
         <Tolls holidayDates={holidays.items.map(({ date }) => date)} now={info.now} />
         <OtherJourneyTimes items={info.items} />
         <SourceCredits credits={[...info.credits, ...holidays.credits]} />

@@ -44,7 +44,7 @@ export function BrowserPlaceMap(props: PlaceMapProps): ReactElement {
       {driverPosition && (
         <circle transform={getTransform(driverPosition)} r={4} fill={DRIVER_COLOR} stroke="white" />
       )}
-      {pins.map((pin) => (
+      {[...pins].reverse().map((pin) => (
         <path
           key={pin.id}
           role="button"

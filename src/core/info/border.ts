@@ -1,6 +1,8 @@
 import type { InfoItemOf, QueueLevel } from '../contract/info';
 import type { TaxiType } from '../contract/vehicle';
-import { createOpenStateResolver, type OpenState } from './openingHours';
+import type { Instant } from '../time';
+import { isReportCurrent } from './freshness';
+import { createOpenStateResolver, mayBeOpen, type OpenState } from './openingHours';
 import { sortByKeys } from './sorting';
 
 type BorderItem = InfoItemOf<'border'>;
@@ -27,13 +29,13 @@ function getReportedStatus(queue: Queue | null): 'open' | 'closed' | null {
 }
 
 /**
- * Joins crossings with their queue reports, open ones first. A fresh report overrides the
- * timetable, as in a typhoon or a festival's extended hours. A stale one does not.
+ * Joins crossings with their queue reports, open ones first. A current report can close a
+ * crossing, as in a typhoon, but never opens one outside its timetable.
  */
 export function listCrossings(
   items: readonly BorderItem[],
   now: number,
-  isReportFresh: boolean,
+  reportedAt: Instant | null,
 ): Crossing[] {
   const resolveHours = createOpenStateResolver(now);
   const definitions = items.filter((item) => item.type === 'crossing');
@@ -47,7 +49,9 @@ export function listCrossings(
       const queue = queues.find((candidate) => candidate.code === code) ?? null;
       const scheduled = resolveHours(hours);
       const reportedStatus =
-        isReportFresh && scheduled.status !== 'suspended' ? getReportedStatus(queue) : null;
+        isReportCurrent(reportedAt, now) && mayBeOpen(scheduled.status)
+          ? getReportedStatus(queue)
+          : null;
       const status = reportedStatus ?? scheduled.status;
       return {
         id,
@@ -55,7 +59,7 @@ export function listCrossings(
         body,
         taxiTypes,
         openState: status === scheduled.status ? scheduled : { status, changesAt: null },
-        queue: status === 'open' || status === 'unknown' ? queue : null,
+        queue: mayBeOpen(status) ? queue : null,
       };
     },
   );

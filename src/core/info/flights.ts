@@ -53,14 +53,14 @@ export function countArrivals(flights: readonly Flight[], window: TimeWindow): n
   ).length;
 }
 
-/** Starts with the clock half hour that contains `now`. */
+/** Starts at `now`, so that the first two slots add up to the next hour. */
 export function countArrivalsByHalfHour(
   flights: readonly Flight[],
   now: number,
   slotCount: number,
 ): ArrivalSlot[] {
   return Array.from({ length: slotCount }, (_, index) => {
-    const window = createTimeWindow(now - (now % SLOT_MS) + index * SLOT_MS, SLOT_MS);
+    const window = createTimeWindow(now + index * SLOT_MS, SLOT_MS);
     return { ...window, arrivalCount: countArrivals(flights, window) };
   });
 }

@@ -43,6 +43,11 @@ export function listJourneyBoards(items: readonly InfoItemOf<'tunnel'>[]): {
   return { harbourBoards, otherBoards: groupByOrigin(others) };
 }
 
+/** The Transport Department's indicator codes start with H on Hong Kong Island. */
+export function getHarbourSide({ originCode }: JourneyBoard): 'island' | 'kowloon' {
+  return originCode.startsWith('H') ? 'island' : 'kowloon';
+}
+
 /** More than one in a tie, and none where no journey has a time. */
 export function findFastestJourneys({ journeys }: JourneyBoard): Journey[] {
   const minMinutes = Math.min(...journeys.map((journey) => journey.minutes ?? Infinity));

@@ -10,6 +10,13 @@ export interface OpenState {
   status: 'open' | 'closed' | 'suspended' | 'unknown';
   /** When it next closes or opens. Null where it never does, or where that is not known. */
   changesAt: number | null;
+  isAlwaysOpen?: true;
+}
+
+const ALWAYS_OPEN: OpenState = { status: 'open', changesAt: null, isAlwaysOpen: true };
+
+export function mayBeOpen(status: OpenState['status']): boolean {
+  return status === 'open' || status === 'unknown';
 }
 
 /** `HH:mm` as minutes since midnight. */
@@ -40,7 +47,7 @@ export function createOpenStateResolver(
   return (hours) => {
     if (hours === null) return { status: 'unknown', changesAt: null };
     if (hours.some(({ from, to, weekdays }) => from === '00:00' && to === '24:00' && !weekdays)) {
-      return { status: 'open', changesAt: null };
+      return ALWAYS_OPEN;
     }
     const spans = hours
       .flatMap(listSpans)
@@ -54,6 +61,6 @@ export function createOpenStateResolver(
       if (start <= closingMinute) closingMinute = Math.max(closingMinute, end);
     }
     const isAlwaysOpen = closingMinute - nowMinute >= 7 * DAY_MINUTES;
-    return { status: 'open', changesAt: isAlwaysOpen ? null : toTime(closingMinute) };
+    return isAlwaysOpen ? ALWAYS_OPEN : { status: 'open', changesAt: toTime(closingMinute) };
   };
 }

@@ -3,7 +3,7 @@ import type { InfoItem, InfoItemOf } from '../contract/info';
 import type { TaxiType } from '../contract/vehicle';
 import { measureDistanceM, type Coordinates } from '../geo';
 import { toInstant } from '../time';
-import { createOpenStateResolver, type OpenState } from './openingHours';
+import { createOpenStateResolver, mayBeOpen, type OpenState } from './openingHours';
 import { sortByKeys } from './sorting';
 import { createTextFilter } from './textFilter';
 
@@ -59,9 +59,7 @@ export function excludeClosed<Item extends Facility>(
   now: number,
 ): Item[] {
   const resolveState = createFacilityStateResolver(now);
-  return facilities.filter((facility) =>
-    ['open', 'unknown'].includes(resolveState(facility).status),
-  );
+  return facilities.filter((facility) => mayBeOpen(resolveState(facility).status));
 }
 
 /** A stand of unknown type may admit any taxi. */

@@ -7,6 +7,8 @@ import { useFormats } from '@/hooks/useFormats';
 interface InfoFormats {
   /** The text in the driver's language, or in the other where that is missing. */
   localize(text: Bilingual | null | undefined): string;
+  /** `formatDistance` as its figure and its unit. */
+  splitDistance(distanceM: number): { figure: string; unit: string };
   /** `240 m` or `1.2 km` */
   formatDistance(distanceM: number): string;
   /** `Today`, `Tomorrow` or `Thu 7 Jan` */
@@ -23,13 +25,19 @@ export function useInfoFormats(): InfoFormats {
   const isSameDay = (first: Time, second: Time): boolean =>
     formatIsoDate(first) === formatIsoDate(second);
 
+  function splitDistance(distanceM: number): { figure: string; unit: string } {
+    const roundedM = Math.max(10, Math.round(distanceM / 10) * 10);
+    return roundedM < 1000
+      ? { figure: String(roundedM), unit: t('info.metres') }
+      : { figure: (distanceM / 1000).toFixed(1), unit: t('info.kilometres') };
+  }
+
   return {
     localize: (text) => pickText(text, locale),
+    splitDistance,
     formatDistance(distanceM) {
-      const roundedM = Math.max(10, Math.round(distanceM / 10) * 10);
-      return roundedM < 1000
-        ? t('info.metres', { distance: roundedM })
-        : t('info.kilometres', { distance: (distanceM / 1000).toFixed(1) });
+      const { figure, unit } = splitDistance(distanceM);
+      return `${figure} ${unit}`;
     },
     formatRelativeDay(time, now) {
       if (isSameDay(time, now)) return t('info.today');

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { RoundButton } from '@/ui/components/RoundButton';
+import { ActionButton } from '@/ui/components/ActionButton';
 import { usePalette } from '@/ui/theme';
 
 /** Pull to refresh, and a visible button that does the same. `refresh` must not reject. */
@@ -31,7 +31,8 @@ export function useRefreshControls(refresh: () => Promise<unknown>): {
       />
     ),
     refreshButton: (
-      <RoundButton
+      <ActionButton
+        variant="link"
         icon={RefreshCw}
         label={t('info.refresh')}
         disabled={trigger !== null}

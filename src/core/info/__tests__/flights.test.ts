@@ -44,13 +44,14 @@ test("a search lists the flight that just landed before tomorrow's and yesterday
 
 test('a flight counts in the half hour of its latest time', () => {
   const flights = [
-    buildFlight(19),
-    buildFlight(20),
+    buildFlight(-1),
+    buildFlight(29),
+    buildFlight(30),
     buildFlight(5, { estimatedAt: addMinutes(45) }),
   ];
   expect(countArrivalsByHalfHour(flights, NOW, 2)).toEqual([
-    { startAt: addMinutes(-10), endAt: addMinutes(20), arrivalCount: 1 },
-    { startAt: addMinutes(20), endAt: addMinutes(50), arrivalCount: 2 },
+    { startAt: addMinutes(0), endAt: addMinutes(30), arrivalCount: 1 },
+    { startAt: addMinutes(30), endAt: addMinutes(60), arrivalCount: 2 },
   ]);
 });
 

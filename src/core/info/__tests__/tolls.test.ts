@@ -44,13 +44,13 @@ test("a Sunday's toll is certain without holidays", () => {
   ]);
 });
 
-test('a toll holds until its next change, and then has the announced value', () => {
+test('a toll holds until its next change, and then has the announced value', async () => {
   const times = fc.integer({
     min: parseHongKongTime('2027-01-01 00:00'),
     max: parseHongKongTime('2027-12-01 00:00'),
   });
   const ids = fc.constantFrom('western-harbour', 'cross-harbour', 'tai-lam');
-  fc.assert(
+  await fc.assert(
     fc.property(ids, times, (id, now) => {
       const quoteAt = (time) => quotePrivateCarToll(getSchedule(id), HOLIDAYS, time)[0];
       const { hkd, nextChange } = quoteAt(now);

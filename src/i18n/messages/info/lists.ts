@@ -11,6 +11,7 @@ export const traffic = defineMessages({
     alertSubject: 'From your alert',
     incidents: 'Incidents',
     notices: 'Notices',
+    readAll: 'Read all',
     closures: { full: 'All lanes closed', partial: 'Some lanes closed' },
   },
   zh: {
@@ -21,6 +22,7 @@ export const traffic = defineMessages({
     alertSubject: '提示所指的事故',
     incidents: '事故',
     notices: '通告',
+    readAll: '閱讀全文',
     closures: { full: '全線封閉', partial: '部分行車線封閉' },
   },
 });

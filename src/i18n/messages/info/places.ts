@@ -11,6 +11,7 @@ export const places = defineMessages({
     taxiTypes: { all: 'All', urbanTaxi: 'Urban', ntTaxi: 'NT', lantauTaxi: 'Lantau' },
     otherDistricts: 'Other districts',
     openStates: {
+      always: 'Open 24 hours',
       open: 'Open',
       closed: 'Closed',
       suspended: 'Out of service',
@@ -38,6 +39,7 @@ export const places = defineMessages({
     taxiTypes: { all: '全部', urbanTaxi: '市區', ntTaxi: '新界', lantauTaxi: '大嶼山' },
     otherDistricts: '其他地區',
     openStates: {
+      always: '24 小時開放',
       open: '開放中',
       closed: '已關閉',
       suspended: '暫停服務',

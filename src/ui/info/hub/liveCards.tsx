@@ -22,12 +22,15 @@ export function TrafficCard(): ReactElement {
       items.length > 0 ? t('traffic.noticesOnly', { count: items.length }) : t('traffic.clear');
     return <HubCard info={info} headline={headline} />;
   }
+  const { title, closure } = incidents[0];
   return (
     <HubCard
       info={info}
       isCaution
       title={t('traffic.cardTitle', { count: incidents.length })}
-      headline={localize(incidents[0].title)}
+      headline={[localize(title), closure && t(`traffic.closures.${closure}`)]
+        .filter(Boolean)
+        .join(' · ')}
     />
   );
 }
@@ -57,7 +60,7 @@ export function BorderCard(): ReactElement {
   const { t } = useTranslation();
   const { localize } = useInfoFormats();
   const info = useInfo('border');
-  const crossings = listCrossings(info.items, info.now, info.staleReason === null);
+  const crossings = listCrossings(info.items, info.now, info.fetchedAt);
 
   function getHeadline(): string {
     for (const level of ['veryBusy', 'busy'] as const) {

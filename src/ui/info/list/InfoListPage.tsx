@@ -26,6 +26,10 @@ export interface InfoListPageProps<Item> {
   emptyMessage?: string;
   /** Scrolls with the list, above its items. */
   header?: ReactNode;
+  /** Scrolls with the list, below its items. */
+  trailer?: ReactNode;
+  /** The item that is at the top when the list first shows. */
+  initialItemId?: string;
   /** Pinned below the list. */
   footer?: ReactNode;
 }
@@ -64,22 +68,26 @@ function EmptyList({ info, message }: { info: Info<CardKind>; message?: string }
 export function InfoListPage<Item extends { id: string }>(
   props: InfoListPageProps<Item>,
 ): ReactElement {
-  const { info, items, renderItem, getHeading, emptyMessage, header, footer } = props;
+  const { info, items, renderItem, getHeading, emptyMessage, header, trailer, footer } = props;
   const { t } = useTranslation();
   const { refreshControl, refreshButton } = useRefreshControls(info.refresh);
   const rows = useMemo(() => insertHeadings(items, getHeading), [items, getHeading]);
+  const initialIndex = rows.findIndex(
+    (row) => 'item' in row && row.item.id === props.initialItemId,
+  );
   const isReady = info.status === 'ready';
 
   return (
     <Page
       title={t(`info.kinds.${info.kind}`)}
       scrolls={false}
-      headerAction={refreshButton}
+
       footer={isReady && footer}
     >
       <FlashList
         testID="info-list"
         data={rows}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         keyExtractor={(row) => row.key}
         getItemType={(row) => ('item' in row ? 'item' : 'heading')}
         renderItem={({ item: row }) => (
@@ -89,12 +97,17 @@ export function InfoListPage<Item extends { id: string }>(
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ListPreamble info={info} />
+            <ListPreamble info={info} refreshButton={refreshButton} />
             {isReady && header}
           </View>
         }
         ListEmptyComponent={<EmptyList info={info} message={emptyMessage} />}
-        ListFooterComponent={<SourceCredits credits={info.credits} />}
+        ListFooterComponent={
+          <>
+            {isReady && trailer}
+            <SourceCredits credits={info.credits} />
+          </>
+        }
         // The default follows the top row to its new index when the list is sorted again.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}

@@ -10,11 +10,13 @@ interface ItemCardProps {
   title: string;
   /** The row's main figure: beside the title, or under it at large text sizes. */
   figure?: string | null;
+  unit?: string;
 }
 
 export function ItemCard({
   title,
   figure,
+  unit,
   children,
 }: PropsWithChildren<ItemCardProps>): ReactElement {
   const isLargeText = useIsLargeText();
@@ -25,6 +27,7 @@ export function ItemCard({
         {figure ? (
           <Typography variant="figure" style={styles.figure}>
             {figure}
+            {unit ? <Typography variant="caption" color="quiet">{` ${unit}`}</Typography> : null}
           </Typography>
         ) : null}
       </Inline>

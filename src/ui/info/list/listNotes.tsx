@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { CardKind, InfoCredit } from '@/core/contract/info';
 import { useFormats } from '@/hooks/useFormats';
 import type { Info } from '@/hooks/useInfo';
+import { Inline } from '@/ui/components/Inline';
 import { Notice } from '@/ui/components/Notice';
 import { Typography } from '@/ui/components/Typography';
 import { gap } from '@/ui/theme';
@@ -13,8 +14,13 @@ import { UpdatedLine } from '../UpdatedLine';
 import { useInfoFormats } from '../useInfoFormats';
 import { useOpenedAlert } from './useOpenedAlert';
 
+interface ListPreambleProps {
+  info: Info<CardKind>;
+  refreshButton: ReactElement;
+}
+
 /** A list's age, why it is stale, and the alert that opened it unless an item says the same. */
-export function ListPreamble({ info }: { info: Info<CardKind> }): ReactElement {
+export function ListPreamble({ info, refreshButton }: ListPreambleProps): ReactElement {
   const { t } = useTranslation();
   const { localize, formatDatedTime } = useInfoFormats();
   const alert = useOpenedAlert();
@@ -24,7 +30,10 @@ export function ListPreamble({ info }: { info: Info<CardKind> }): ReactElement {
   ];
   return (
     <>
-      <UpdatedLine info={info} />
+      <Inline spread wrap>
+        <UpdatedLine info={info} />
+        {refreshButton}
+      </Inline>
       {info.staleReason && (
         <Typography variant="caption" color="caution">
           {t(`info.staleReasons.${info.staleReason}`)}

@@ -17,10 +17,10 @@ const OPEN_STATE_TONES = {
 export function OpenStateTag({ state, now }: { state: OpenState; now: number }): ReactElement {
   const { t } = useTranslation();
   const { formatComingTime } = useInfoFormats();
-  const { status, changesAt } = state;
+  const { status, changesAt, isAlwaysOpen } = state;
   const label =
     changesAt === null
-      ? t(`places.openStates.${status}`)
+      ? t(`places.openStates.${isAlwaysOpen ? 'always' : status}`)
       : t(status === 'open' ? 'places.openUntil' : 'places.opensAt', {
           time: formatComingTime(changesAt, now),
         });

@@ -32,7 +32,7 @@ interface FacilityRowProps {
 
 function FacilityRow({ facility, position, now }: FacilityRowProps): ReactElement {
   const { t } = useTranslation();
-  const { localize, formatDistance } = useInfoFormats();
+  const { localize, splitDistance } = useInfoFormats();
   const distanceM = getDistanceM(facility, position);
   const openState = createFacilityStateResolver(now)(facility);
   const isStand = facility.kind === 'stand';
@@ -46,7 +46,7 @@ function FacilityRow({ facility, position, now }: FacilityRowProps): ReactElemen
   return (
     <ItemCard
       title={localize(facility.title)}
-      figure={distanceM === null ? null : formatDistance(distanceM)}
+      {...(distanceM !== null && splitDistance(distanceM))}
     >
       <DetailLine
         parts={[position && localize(facility.district), !isPlainStand && localize(facility.body)]}

@@ -21,6 +21,7 @@ export function PlaceListPage<Item extends Place>(
   const { t } = useTranslation();
   const { PlaceMap } = usePorts();
   const [mappedPlace, setMappedPlace] = useState<Item | null>(null);
+  const [tappedId, setTappedId] = useState<string>();
   // Back returns from the map to the list, not to the hub.
   usePreventRemove(mappedPlace !== null, () => setMappedPlace(null));
   if (!PlaceMap) return <InfoListPage {...props} />;
@@ -50,12 +51,18 @@ export function PlaceListPage<Item extends Place>(
   }
 
   const firstPlace = items.find(hasCoordinates);
+  function openMap(place: Item): void {
+    setMappedPlace(place);
+    setTappedId(place === firstPlace ? undefined : place.id);
+  }
+
   return (
     <InfoListPage
       {...props}
+      initialItemId={tappedId}
       renderItem={(place) =>
         hasCoordinates(place) ? (
-          <Tappable accessibilityHint={t('places.showOnMap')} onPress={() => setMappedPlace(place)}>
+          <Tappable accessibilityHint={t('places.showOnMap')} onPress={() => openMap(place)}>
             {renderItem(place)}
           </Tappable>
         ) : (
@@ -68,7 +75,7 @@ export function PlaceListPage<Item extends Place>(
             variant="secondary"
             icon={MapIcon}
             label={t('places.map')}
-            onPress={() => setMappedPlace(firstPlace)}
+            onPress={() => openMap(firstPlace)}
           />
         )
       }

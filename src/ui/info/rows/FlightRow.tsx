@@ -1,21 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FlightStatus } from '@/core/contract/info';
-import { getArrivalAt, getEffectiveStatus, hasArrivalTime, type Flight } from '@/core/info/flights';
+import { getArrivalAt, hasArrivalTime, type Flight } from '@/core/info/flights';
 import { formatClockTime, toMillis } from '@/core/time';
-import { Tag, type TagTone } from '@/ui/components/Tag';
+import { Tag } from '@/ui/components/Tag';
 
+import { getFlightTone } from '../flights/flightTone';
 import { useFlightStatusLabel } from '../flights/useFlightStatusLabel';
 import { DetailLine, ItemCard, TagRow } from '../list/ItemCard';
 import { useInfoFormats } from '../useInfoFormats';
-
-const STATUS_TONES: Partial<Record<FlightStatus, TagTone>> = {
-  delayed: 'caution',
-  landed: 'gain',
-  atGate: 'gain',
-  cancelled: 'loss',
-};
 
 export function FlightRow({ flight }: { flight: Flight }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +24,7 @@ export function FlightRow({ flight }: { flight: Flight }): ReactElement {
     >
       <TagRow>
         {flight.status !== 'scheduled' && (
-          <Tag label={getStatusLabel(flight)} tone={STATUS_TONES[getEffectiveStatus(flight)]} />
+          <Tag label={getStatusLabel(flight)} tone={getFlightTone(flight)} />
         )}
         <DetailLine
           parts={[

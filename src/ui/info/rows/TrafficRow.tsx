@@ -1,7 +1,9 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TrafficItem } from '@/core/info/traffic';
+import { ActionButton } from '@/ui/components/ActionButton';
 import { Tag } from '@/ui/components/Tag';
 import { Typography } from '@/ui/components/Typography';
 
@@ -13,6 +15,9 @@ export function TrafficRow({ item, now }: { item: TrafficItem; now: number }): R
   const { localize, formatDatedTime } = useInfoFormats();
   const title = localize(item.title);
   const body = localize(item.body);
+  // The first paragraph says what is closed. The rest is mostly bus diversions.
+  const [firstParagraph, ...otherParagraphs] = body.split('\n');
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [item.id]);
   return (
     <ItemCard title={title}>
       {item.closure && (
@@ -23,7 +28,17 @@ export function TrafficRow({ item, now }: { item: TrafficItem; now: number }): R
           />
         </TagRow>
       )}
-      {body !== '' && body !== title && <Typography>{body}</Typography>}
+      {body !== '' && body !== title && (
+        <Typography>{isExpanded ? body : firstParagraph}</Typography>
+      )}
+      {otherParagraphs.length > 0 && !isExpanded && (
+        <ActionButton
+          variant="link"
+          label={t('traffic.readAll')}
+          onPress={() => setIsExpanded(true)}
+          style={{ alignSelf: 'flex-start' }}
+        />
+      )}
       <DetailLine
         parts={[item.validFrom && formatDatedTime(item.validFrom, now), localize(item.district)]}
       />

@@ -3,20 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { InfoItemOf } from '@/core/contract/info';
-import { findFastestJourneys, listJourneyBoards, type Journey } from '@/core/info/journeys';
+import { isReportCurrent } from '@/core/info/freshness';
+import {
+  findFastestJourneys,
+  getHarbourSide,
+  listJourneyBoards,
+  type Journey,
+} from '@/core/info/journeys';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Card } from '@/ui/components/Card';
 import { Columns } from '@/ui/components/Columns';
 import { FigureLine } from '@/ui/components/FigureLine';
 import { MenuItem } from '@/ui/components/MenuItem';
-import { usePrompts } from '@/ui/components/Prompt';
 import { SectionHeading } from '@/ui/components/SectionHeading';
 import { Typography } from '@/ui/components/Typography';
-import { useAction } from '@/ui/interaction/useAction';
+import { useSaveErrorPrompt } from '@/ui/interaction/useAction';
 import { corner, gap, usePalette } from '@/ui/theme';
 
 import { ItemCard } from '../list/ItemCard';
 import { useInfoFormats } from '../useInfoFormats';
+import { OriginDialog } from './OriginDialog';
 import { useHarbourBoard } from './useHarbourBoard';
 
 interface JourneyTimesProps {
@@ -65,31 +71,25 @@ function CrossingTime({ name, journey, isFastest }: CrossingTimeProps): ReactEle
 }
 
 /** The harbour crossings side by side, from one starting point. */
-export function HarbourTimes({ items }: JourneyTimesProps): ReactElement | null {
+export function HarbourTimes({
+  items,
+  now,
+}: JourneyTimesProps & { now: number }): ReactElement | null {
   const { t } = useTranslation();
-  const { ask } = usePrompts();
-  const { localize } = useInfoFormats();
+  const showSaveError = useSaveErrorPrompt();
+  const { localize, formatDatedTime } = useInfoFormats();
   const { board, boards, chooseOrigin, getCrossingName } = useHarbourBoard(items);
-  const changeOrigin = useAction(async () => {
-    const originCode = await ask({
-      title: t('tunnelInfo.chooseOrigin'),
-      choices: boards.map((option) => ({
-        answer: option.originCode,
-        label: localize(option.origin),
-        variant: option === board ? 'primary' : 'secondary',
-      })),
-    });
-    if (originCode !== null) await chooseOrigin(originCode);
-  });
+  const [isChoosing, setIsChoosing] = useState(false);
   if (!board) return null;
 
   const fastest = findFastestJourneys(board);
+  const outdated = board.journeys.find(({ capturedAt }) => !isReportCurrent(capturedAt, now));
   return (
     <Card style={styles.card}>
       <MenuItem
         title={localize(board.origin)}
-        detail={t('tunnelInfo.changeOrigin')}
-        onPress={changeOrigin.run}
+        detail={`${t(`tunnelInfo.directionFrom.${getHarbourSide(board)}`)} · ${t('tunnelInfo.changeOrigin')}`}
+        onPress={() => setIsChoosing(true)}
       />
       <Columns>
         {board.journeys.map((journey) => (
@@ -101,6 +101,22 @@ export function HarbourTimes({ items }: JourneyTimesProps): ReactElement | null 
           />
         ))}
       </Columns>
+      {outdated && (
+        <Typography variant="captionStrong" color="caution">
+          {t('tunnelInfo.measuredAt', { time: formatDatedTime(outdated.capturedAt, now) })}
+        </Typography>
+      )}
+      {isChoosing && (
+        <OriginDialog
+          boards={boards}
+          selectedCode={board.originCode}
+          onDismiss={() => setIsChoosing(false)}
+          onSelect={(originCode) => {
+            setIsChoosing(false);
+            chooseOrigin(originCode).catch(showSaveError);
+          }}
+        />
+      )}
     </Card>
   );
 }
