@@ -19,6 +19,11 @@ export function subtractHkd(minuendHkd: number, subtrahendHkd: number): number {
   return fromTenths(toTenths(minuendHkd) - toTenths(subtrahendHkd));
 }
 
+/** `amountHkd` × `numerator` / `denominator`, both integers, rounded once and half up. */
+export function multiplyHkd(amountHkd: number, numerator: number, denominator: number): number {
+  return fromTenths(Math.round((toTenths(amountHkd) * numerator) / denominator));
+}
+
 export interface AmountFormat {
   /** Writes whole dollars as `29.0`, as a meter does. */
   fixedDecimal?: boolean;

@@ -1,13 +1,51 @@
 import { foregroundLocation } from '@/device/fares/foregroundLocation';
-import type { FarePorts } from '@/services/fares/ports';
+import type { FarePorts, LocationPermission } from '@/services/fares/ports';
 
+import { recordDeviceEvent } from '../deviceLog';
+import { locationSetting, replayedFix } from './gpsReplay';
+
+function getOverriddenPermission(): LocationPermission | null {
+  const setting = locationSetting.getState();
+  if (setting === 'browser') return null;
+  return setting === 'never' ? 'denied' : 'granted';
+}
+
+/** The browser's own geolocation, until the workbench overrides its permission or replays a drive. */
 export function createBrowserFarePorts(): FarePorts {
   return {
-    location: foregroundLocation,
+    location: {
+      getPermission: async () => getOverriddenPermission() ?? foregroundLocation.getPermission(),
+      requestPermission: async () =>
+        getOverriddenPermission() ?? foregroundLocation.requestPermission(),
+      getRestriction: foregroundLocation.getRestriction,
+      async getCurrentPosition() {
+        if (getOverriddenPermission() === 'denied') return null;
+        return replayedFix.getState() ?? foregroundLocation.getCurrentPosition();
+      },
+      async watchFixes(listener) {
+        const stopReplayed = replayedFix.subscribe((fix) => fix && listener(fix));
+        if (getOverriddenPermission()) return stopReplayed;
+        const stopBrowser = await foregroundLocation.watchFixes((fix) => {
+          if (!replayedFix.getState()) listener(fix);
+        });
+        return () => {
+          stopReplayed();
+          stopBrowser();
+        };
+      },
+    },
     backgroundLocation: {
-      getPermission: async () => 'denied',
-      requestPermission: async () => 'denied',
-      watchFixes: async () => () => undefined,
+      getPermission: async () =>
+        locationSetting.getState() === 'always' ? 'granted' : 'undetermined',
+      async requestPermission() {
+        locationSetting.setState('always');
+        return 'granted';
+      },
+      // A hidden page keeps receiving the replay through the foreground watch.
+      async watchFixes() {
+        recordDeviceEvent('backgroundLocation', 'on');
+        return () => recordDeviceEvent('backgroundLocation', 'off');
+      },
     },
   };
 }

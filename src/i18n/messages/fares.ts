@@ -1,3 +1,120 @@
 import { defineMessages } from '../defineMessages';
 
-export const fares = defineMessages({ en: {}, zh: {} });
+export { gps } from './gps';
+export { rideHail } from './rideHail';
+
+export const fares = defineMessages({
+  en: {
+    tool: 'Fare tool',
+    tools: { taxi: 'Taxi', gps: 'GPS', rideHail: 'Ride-hail' },
+    taxiType: 'Taxi type',
+    taxiTypes: { urbanTaxi: 'Urban', ntTaxi: 'NT', lantauTaxi: 'Lantau' },
+    distance: 'Distance',
+    waiting: 'Waiting',
+    km: 'km',
+    minutes: 'min',
+    baggage: 'Baggage',
+    animals: 'Animals',
+    booked: 'Booking fee',
+    distanceRange: 'Enter 0 to {{max}} km.',
+    waitingRange: 'Enter 0 to {{max}} minutes.',
+    items: {
+      flagFall: 'Flag fall, first {{km}} km',
+      steps_one: '{{count}} step × {{unit}}',
+      steps_other: '{{count}} steps × {{unit}}',
+      baggage: 'Baggage × {{count}}',
+      animals: 'Animals or birds × {{count}}',
+      booking: 'Telephone booking',
+      returnToll: 'Return toll',
+      typedToll: 'Tolls',
+    },
+    publishedTable: 'Fare table of {{date}}',
+    bundledTable: 'Fare table of {{date}}: verify against current official table',
+    estimate: 'Estimate',
+    disclaimer: 'An estimate only. The meter decides.',
+    enterDistance: 'Enter the distance',
+    checkFields: 'Correct the field marked above',
+    logHint: 'Tap below to log it',
+    logAs: 'Log as {{method}}',
+    logged: 'Logged {{amount}} · {{method}}',
+    discarded: 'Trip discarded',
+    clear: 'Clear',
+  },
+  zh: {
+    tool: '計費工具',
+    tools: { taxi: '的士', gps: 'GPS', rideHail: '網約車' },
+    taxiType: '的士種類',
+    taxiTypes: { urbanTaxi: '市區', ntTaxi: '新界', lantauTaxi: '大嶼山' },
+    distance: '距離',
+    waiting: '等候',
+    km: '公里',
+    minutes: '分鐘',
+    baggage: '行李',
+    animals: '動物',
+    booked: '電召費',
+    distanceRange: '請輸入 0 至 {{max}} 公里。',
+    waitingRange: '請輸入 0 至 {{max}} 分鐘。',
+    items: {
+      flagFall: '落旗（首 {{km}} 公里）',
+      steps_other: '跳錶 {{count}} 次 × {{unit}}',
+      baggage: '行李 {{count}} 件',
+      animals: '動物或雀鳥 {{count}} 隻',
+      booking: '電召預約',
+      returnToll: '回程費',
+      typedToll: '隧道費',
+    },
+    publishedTable: '{{date}}起的收費表',
+    bundledTable: '{{date}}起的收費表，請核對最新官方收費',
+    estimate: '估算車費',
+    disclaimer: '只供參考，以咪錶為準',
+    enterDistance: '請輸入距離',
+    checkFields: '請更正上面標示的項目',
+    logHint: '按收款方式即入數',
+    logAs: '以{{method}}入數',
+    logged: '已入數 {{amount}} · {{method}}',
+    discarded: '已放棄這一程',
+    clear: '清除',
+  },
+});
+
+export const tolls = defineMessages({
+  en: {
+    title: 'Tolls',
+    typed: 'Type an amount, or pick tunnels below',
+    checkTyped: 'Check the amount',
+    harbourCrossings: 'Harbour crossings',
+    otherTunnels: 'Other tunnels',
+    return: 'Return toll',
+    returnRules: {
+      charged: 'Add the return toll',
+      crossHarbourStand: 'No return toll: hired at a cross-harbour stand',
+      sameSide: 'No return toll: the trip does not end across the harbour',
+    },
+  },
+  zh: {
+    title: '隧道費',
+    typed: '輸入金額，或在下面揀隧道',
+    checkTyped: '請檢查金額',
+    harbourCrossings: '過海隧道',
+    otherTunnels: '其他隧道',
+    return: '回程費',
+    returnRules: {
+      charged: '加收回程費',
+      crossHarbourStand: '免回程費：在過海的士站上車',
+      sameSide: '免回程費：目的地不在對岸',
+    },
+  },
+});
+
+export const passengerView = defineMessages({
+  en: {
+    open: 'Passenger',
+    title: 'Fare estimate',
+    journey: '{{taxiType}} · {{km}} km · {{minutes}} min waiting',
+  },
+  zh: {
+    open: '給乘客看',
+    title: '車費估算',
+    journey: '{{taxiType}} · {{km}} 公里 · 等候 {{minutes}} 分鐘',
+  },
+});

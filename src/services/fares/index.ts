@@ -1,9 +1,34 @@
+import { BLANK_RATES, rideHailRatesSchema, type RideHailRates } from '@/core/fares/rideHail';
+import { openStoredValue, type StoredValue } from '@/db/storedValue';
+
 import type { DriverContext } from '../context';
+import { openFareTableCache, type FareTableCache } from './fareTables';
+import { openGpsTrip, type GpsTrip } from './gpsTrip';
+import { createLocationAccess, type LocationAccess } from './locationAccess';
 
 export interface FareServices {
+  tables: FareTableCache;
+  rideHailRates: StoredValue<RideHailRates>;
+  locationAccess: LocationAccess;
+  gpsTrip: GpsTrip;
   close(): Promise<void>;
 }
 
 export async function openFareServices(context: DriverContext): Promise<FareServices> {
-  return { async close() {} };
+  const locationAccess = createLocationAccess(context.ports);
+  const [tables, rideHailRates, gpsTrip] = await Promise.all([
+    openFareTableCache(context),
+    openStoredValue(context.accountStorage, 'rideHailRates', rideHailRatesSchema, BLANK_RATES),
+    openGpsTrip(context, locationAccess),
+  ]);
+  return {
+    tables,
+    rideHailRates,
+    locationAccess,
+    gpsTrip,
+    async close() {
+      tables.close();
+      await gpsTrip.close();
+    },
+  };
 }

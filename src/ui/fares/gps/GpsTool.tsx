@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatClockTime } from '@/core/time';
+import { ZERO_TOTALS } from '@/core/trip/tracker';
+import { useFormats } from '@/hooks/useFormats';
+import { useNow } from '@/hooks/useNow';
+import { useDriver } from '@/hooks/useServices';
+import { Notice } from '@/ui/components/Notice';
+
+import { Breakdown } from '../Breakdown';
+import { ExtrasFields } from '../ExtrasFields';
+import { PassengerButton } from '../PassengerButton';
+import { TaxiTypePicker } from '../TaxiTypePicker';
+import { useFareTable, type TaxiTypeChoice } from '../useFareTable';
+import { BackgroundOffer, LocationBanner } from './AccessNotices';
+import { Readout, SignalStatus } from './Readout';
+import { TollOffers } from './TollOffers';
+import { useGpsTrip, type PricedTrip } from './useGpsTrip';
+
+function IdleTool({ taxiType }: { taxiType: TaxiTypeChoice }): ReactElement {
+  const table = useFareTable(taxiType.value, useNow());
+  return (
+    <>
+      <TaxiTypePicker {...taxiType} />
+      <Readout taxiType={taxiType.value} amountHkd={table.flagFallHkd} totals={ZERO_TOTALS} />
+      <BackgroundOffer />
+    </>
+  );
+}
+
+function TripDetails({ trip }: { trip: PricedTrip }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonthDay } = useFormats();
+  const { gpsTrip } = useDriver().fares;
+  const { phase, estimate, startedAt, pauseCause } = trip;
+  return (
+    <>
+      {phase === 'interrupted' && (
+        <Notice
+          message={t('gps.interrupted', {
+            time: `${formatMonthDay(startedAt)} ${formatClockTime(startedAt)}`,
+          })}
+        />
+      )}
+      <Readout taxiType={trip.taxiType} amountHkd={estimate.totalHkd} totals={trip.totals}>
+        {phase === 'running' && <SignalStatus />}
+      </Readout>
+      <TollOffers trip={trip} />
+      {pauseCause && <Notice message={t(`gps.pauses.${pauseCause}`)} />}
+      {phase === 'running' && pauseCause === 'background' && <BackgroundOffer />}
+      <ExtrasFields value={trip.extras} onChange={(extras) => gpsTrip.edit({ extras })} />
+      <Breakdown table={estimate.table} estimate={estimate} />
+      <TaxiTypePicker value={trip.taxiType} onChange={(taxiType) => gpsTrip.edit({ taxiType })} />
+    </>
+  );
+}
+
+export function GpsTool({ taxiType }: { taxiType: TaxiTypeChoice }): ReactElement {
+  const trip = useGpsTrip();
+  return (
+    <>
+      <LocationBanner />
+      {trip ? <TripDetails trip={trip} /> : <IdleTool taxiType={taxiType} />}
+    </>
+  );
+}
+
+export function GpsPassengerButton(): ReactElement | null {
+  const trip = useGpsTrip();
+  return trip && <PassengerButton estimate={trip.estimate} />;
+}
