@@ -2,7 +2,10 @@ import { Hono } from 'hono';
 
 import type { SignedInEnv } from '../auth/sessions';
 import type { ApiParts } from '../parts';
+import { listFareTables } from './fareTables';
 
-export function buildFareRoutes(parts: ApiParts): Hono<SignedInEnv> {
-  return new Hono<SignedInEnv>();
+export function buildFareRoutes({ database }: ApiParts): Hono<SignedInEnv> {
+  const routes = new Hono<SignedInEnv>();
+  routes.get('/fare-tables', async (context) => context.json(await listFareTables(database)));
+  return routes;
 }
