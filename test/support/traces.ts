@@ -1,9 +1,29 @@
 import { INITIAL_TRACKER, readTotals, trackFix } from '@/core/trip/tracker';
 
-import { offsetPosition } from '../../dev/sample/drive';
+import { generateDrive, offsetPosition } from '../../dev/sample/drive';
 import { createSeededRandom } from '../../dev/sample/random';
 
 export const MONG_KOK = { lat: 22.3193, lng: 114.1694 };
+
+/** Exact fixes along legs of `{ meters, durationS, isCovered }`, due east from Mong Kok. */
+export function generateEastwardDrive(legs) {
+  let eastM = 0;
+  return generateDrive(
+    MONG_KOK,
+    legs.map(({ meters = 0, ...leg }) => {
+      eastM += meters;
+      return { ...leg, to: offsetPosition(MONG_KOK, eastM, 0) };
+    }),
+  );
+}
+
+export const PARKED_TRACE = generateEastwardDrive([{ durationS: 600 }]);
+
+export const TUNNEL_TRACE = generateEastwardDrive([
+  { meters: 3000, durationS: 300 },
+  { meters: 1900, durationS: 120, isCovered: true },
+  { meters: 1000, durationS: 100 },
+]);
 
 export const measureTrace = (fixes) => readTotals(fixes.reduce(trackFix, INITIAL_TRACKER));
 

@@ -1,10 +1,12 @@
 import { parseDecimal, type DecimalLimits, type DecimalProblem, type Parsed } from '../decimal';
 import { acceptValue } from '../forms';
+import { parseAmount } from '../money';
 import { toMeters } from './taxiFare';
 
 export const MAX_DISTANCE_KM = 200;
 export const MAX_WAITING_MIN = 180;
 export const MAX_HIRE_HOURS = 72;
+export const MAX_TOLLS_HKD = 9999;
 
 export type RangeProblem = 'distanceRange' | 'waitingRange' | 'hoursRange';
 export type ParsedInput = Parsed<number, DecimalProblem | RangeProblem>;
@@ -35,6 +37,11 @@ export function parseHalfHours(text: string): ParsedInput {
   return Number.isInteger(halfHours)
     ? acceptValue(halfHours)
     : { ok: false, problem: 'hoursRange' };
+}
+
+export function parseTollsHkd(text: string): ParsedInput {
+  const parsed = parseAmount(text);
+  return parsed.ok && parsed.value > MAX_TOLLS_HKD ? { ok: false, problem: 'tooLarge' } : parsed;
 }
 
 export function parseBlankAsZero(text: string, parse: (text: string) => ParsedInput): ParsedInput {

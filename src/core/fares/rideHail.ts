@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { multiplyHkd, parseAmount, sumHkd } from '../money';
+import { MAX_AMOUNT_HKD, multiplyHkd, parseAmount, sumHkd } from '../money';
 import { parseBlankAsZero, parseDistanceM, parseHalfHours, type ParsedInput } from './inputs';
 
 export const PRICE_MODES = ['fixed', 'hourly'] as const;
@@ -84,5 +84,11 @@ function quoteHourlyPrice(draft: RideHailDraft): RideHailQuote {
 }
 
 export function quoteRideHail(draft: RideHailDraft): RideHailQuote {
-  return draft.mode === 'fixed' ? quoteFixedPrice(draft) : quoteHourlyPrice(draft);
+  const quote = draft.mode === 'fixed' ? quoteFixedPrice(draft) : quoteHourlyPrice(draft);
+  if (!quote.price || quote.price.totalHkd <= MAX_AMOUNT_HKD) return quote;
+  const rateField = draft.mode === 'fixed' ? 'kmRate' : 'hourlyRate';
+  return {
+    fields: { ...quote.fields, [rateField]: { ok: false, problem: 'tooLarge' } },
+    price: null,
+  };
 }

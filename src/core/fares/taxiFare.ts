@@ -1,7 +1,7 @@
 import type { FareTable } from '../contract/fareTable';
 import { fromTenths, sumHkd, toTenths } from '../money';
 
-export interface TaxiExtras {
+interface TaxiExtras {
   baggageCount: number;
   animalCount: number;
   isBooked: boolean;
@@ -15,10 +15,9 @@ export interface TaxiTrip extends Partial<TaxiExtras> {
   waitingS: number;
 }
 
-export type FareItemKind =
-  'flagFall' | 'step1' | 'step2' | 'baggage' | 'animals' | 'booking' | 'tolls';
+type FareItemKind = 'flagFall' | 'step1' | 'step2' | 'baggage' | 'animals' | 'booking' | 'tolls';
 
-export interface FareItem {
+interface FareItem {
   kind: FareItemKind;
   count: number;
   unitHkd: number;

@@ -1,5 +1,5 @@
 import { measureDistanceM, type Coordinates } from '../geo';
-import type { Stretch } from './stretch';
+import { REPORTED_SPEED_TOLERANCE, type Stretch } from './stretch';
 
 /** A parked phone's reported speed can also exceed 5 km/h, but not reach both of these. */
 const MIN_CONFIRMING_SPEED_MPS = 2;
@@ -56,7 +56,8 @@ function confirmMovement(odometer: Odometer, displacementM: number): Odometer {
   const isDirect = currentRun.distanceM <= displacementM * MAX_DETOUR_RATIO;
   const run = isDirect ? currentRun : limitMovement(currentRun, displacementM);
   // A receiver that reports speeds would have reported them in the queue too.
-  const maxQueueingM = currentRun.reportedM > 0 ? earlierRuns.reportedM : Infinity;
+  const maxQueueingM =
+    currentRun.reportedM > 0 ? earlierRuns.reportedM * (1 + REPORTED_SPEED_TOLERANCE) : Infinity;
   const queueing = limitMovement(
     earlierRuns,
     Math.min(displacementM - run.distanceM, maxQueueingM),

@@ -8,7 +8,7 @@ export const MAX_HALF_WINDOW_S = 8;
 const HALF_WINDOW_PER_ROOT_NOISE = 1.2;
 
 /** How far the positions may correct a reported speed, which reads low among tall buildings. */
-const REPORTED_SPEED_TOLERANCE = 0.5;
+export const REPORTED_SPEED_TOLERANCE = 0.5;
 
 const PULL_AWAY_ACCELERATION_MPS2 = 1;
 
@@ -80,14 +80,16 @@ function fitMotion(
   return { position, speedMps };
 }
 
+function isValidSpeed(speedMps: number | null): speedMps is number {
+  return speedMps !== null && speedMps >= 0 && speedMps <= MAX_SPEED_MPS;
+}
+
 /**
  * An exact 0 counts only beside a low speed. Android also sends 0 for "unknown", and some receivers
  * hold it for several seconds after the car has started.
  */
 export function readReportedSpeedMps(from: Fix, to: Fix): number | null {
-  const speeds = [from.speedMps, to.speedMps].filter(
-    (speed): speed is number => speed !== null && speed >= 0 && speed <= MAX_SPEED_MPS,
-  );
+  const speeds = [from.speedMps, to.speedMps].filter(isValidSpeed);
   const isCreeping = speeds.some((speed) => speed > 0 && speed < WAITING_SPEED_MPS);
   if (speeds.length === 0 || (speeds.includes(0) && !isCreeping)) return null;
   return speeds.reduce((total, speed) => total + speed) / speeds.length;
@@ -95,8 +97,8 @@ export function readReportedSpeedMps(from: Fix, to: Fix): number | null {
 
 /** A held position catches up in one hop, whose excess was driven at about half the new speed. */
 function estimateHeldS(from: Fix, to: Fix): number {
-  const speedMps = to.speedMps ?? 0;
-  if (from.speedMps !== 0 || speedMps < WAITING_SPEED_MPS) return 0;
+  const { speedMps } = to;
+  if (from.speedMps !== 0 || !isValidSpeed(speedMps) || speedMps < WAITING_SPEED_MPS) return 0;
   const excessM = measureDistanceM(from, to) - speedMps * measureIntervalS(from, to);
   const maxHeldS = (speedMps - WAITING_SPEED_MPS) / PULL_AWAY_ACCELERATION_MPS2;
   return clamp(excessM / (speedMps / 2), 0, maxHeldS);

@@ -16,6 +16,8 @@ export const tripSchema = z.object({
   extras: extrasSchema,
   /** Tolled tunnels that the trip seems to have passed, and that the driver has not answered. */
   offeredTunnelIds: z.array(z.string()),
+  /** The meter's figure as the driver typed it after Stop. It replaces the estimate. */
+  correctionText: z.string().nullable(),
   /** The latest cause of an interval that was not measured. */
   pauseCause: z.enum(['background', 'appClosed']).nullable(),
 });

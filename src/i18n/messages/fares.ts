@@ -63,8 +63,8 @@ export const fares = defineMessages({
       returnToll: '回程費',
       typedToll: '隧道費',
     },
-    publishedTable: '{{date}}起的收費表',
-    bundledTable: '{{date}}起的收費表，請核對最新官方收費',
+    publishedTable: '{{date}}收費表',
+    bundledTable: '{{date}}收費表，請核對官方最新版',
     estimate: '估算車費',
     disclaimer: '只供參考，以咪錶為準',
     enterDistance: '請輸入距離',
@@ -109,7 +109,7 @@ export const tolls = defineMessages({
 export const passengerView = defineMessages({
   en: {
     open: 'Passenger',
-    title: 'Fare estimate',
+    title: 'Estimate',
     journey: '{{taxiType}} · {{km}} km · {{minutes}} min waiting',
   },
   zh: {

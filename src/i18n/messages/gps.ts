@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const gps = defineMessages({
   en: {
-    start: 'Start',
+    start: 'Start trip',
     stop: 'Stop',
     resume: 'Resume trip',
     endHere: 'End it here',
@@ -49,7 +49,7 @@ export const gps = defineMessages({
     pausedBody: 'Return to Flagfall to go on measuring this trip.',
   },
   zh: {
-    start: '開始',
+    start: '開始計費',
     stop: '停止',
     resume: '繼續計費',
     endHere: '就此結束',

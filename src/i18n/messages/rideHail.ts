@@ -21,6 +21,8 @@ export const rideHail = defineMessages({
     },
     hints: { fixed: 'Enter the distance and your rate', hourly: 'Enter the hours and your rate' },
     price: 'Price',
+    log: 'Log to shift',
+    methodQuestion: 'How was {{amount}} paid?',
     ratesRemembered: 'Your rates are kept for next time.',
   },
   zh: {
@@ -43,6 +45,8 @@ export const rideHail = defineMessages({
     },
     hints: { fixed: '請輸入距離及收費', hourly: '請輸入時數及收費' },
     price: '報價',
+    log: '即時入數',
+    methodQuestion: '{{amount}} 怎樣收款？',
     ratesRemembered: '你的收費會留待下次使用。',
   },
 });

@@ -2,6 +2,7 @@ import { createTaskQueue } from '@/db/taskQueue';
 
 import type { PhoneContext } from '../context';
 import type { Unsubscribe } from '../ports';
+import { createPauseWarning } from './pauseWarning';
 import type { FixListener } from './ports';
 
 const KEEP_AWAKE_TAG = 'gps-fare';
@@ -14,11 +15,13 @@ interface FixStreamListener {
 
 /** Delivers fixes with the screen kept awake, and in the background where that is permitted. */
 export async function openFixStream(
-  { ports, i18n }: PhoneContext,
+  context: PhoneContext,
   listener: FixStreamListener,
 ): Promise<Unsubscribe> {
+  const { ports, i18n } = context;
   const { location, backgroundLocation, lifecycle } = ports;
   const enqueue = createTaskQueue();
+  const setPauseWarning = createPauseWarning(context);
   let stopBackground: Unsubscribe | null = null;
   let isPaused = false;
   let isClosed = false;
@@ -50,12 +53,15 @@ export async function openFixStream(
     if (isActive) void syncBackgroundWatch();
     const wasPaused = isPaused;
     isPaused = !isActive && stopBackground === null;
-    if (isPaused && !wasPaused) listener.onPause();
+    if (isPaused === wasPaused) return;
+    setPauseWarning(isPaused);
+    if (isPaused) listener.onPause();
   });
   await syncBackgroundWatch();
 
   return () => {
     isClosed = true;
+    if (isPaused) setPauseWarning(false);
     stopLifecycle();
     releaseScreen();
     stopForeground();

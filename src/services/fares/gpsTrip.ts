@@ -32,7 +32,9 @@ export interface GpsTrip extends ReadableState<GpsTripState> {
   /** Continues an interrupted or stopped trip, without charging the time in between. */
   resume(tunnels: readonly Tunnel[]): Promise<void>;
   stop(): Promise<void>;
-  edit(changes: Partial<Pick<Trip, 'taxiType' | 'extras' | 'offeredTunnelIds'>>): void;
+  edit(
+    changes: Partial<Pick<Trip, 'taxiType' | 'extras' | 'offeredTunnelIds' | 'correctionText'>>,
+  ): void;
   clear(): Promise<void>;
   /** Undoes `clear`, unless another trip has started. */
   restore(trip: Trip): Promise<void>;
@@ -109,6 +111,7 @@ export async function openGpsTrip(
         totals: ZERO_TOTALS,
         extras: NO_EXTRAS,
         offeredTunnelIds: [],
+        correctionText: null,
         pauseCause: null,
       };
       return enqueue(() => trackTrip(trip, tunnels));
@@ -118,7 +121,7 @@ export async function openGpsTrip(
         const { trip } = readable.getState();
         if (!trip) return;
         const pauseCause = trip.isStopped ? trip.pauseCause : 'appClosed';
-        await trackTrip({ ...trip, isStopped: false, pauseCause }, tunnels);
+        await trackTrip({ ...trip, isStopped: false, correctionText: null, pauseCause }, tunnels);
       }),
     stop: () =>
       enqueue(() => {

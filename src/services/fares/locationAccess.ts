@@ -39,7 +39,10 @@ export function createLocationAccess({ location, backgroundLocation }: FarePorts
     ...readable,
     refresh: async () => setState(await readState(await location.getPermission())),
     async request() {
-      const isGranted = (await location.requestPermission()) === 'granted';
+      // On Android even a request that shows no prompt takes the app off screen for a moment.
+      const isGranted =
+        (await location.getPermission()) === 'granted' ||
+        (await location.requestPermission()) === 'granted';
       const state = await readState(isGranted ? 'granted' : 'denied');
       setState(state);
       return state.obstacle === null;

@@ -15,7 +15,7 @@ import { Typography } from '@/ui/components/Typography';
 import { corner, gap, usePalette } from '@/ui/theme';
 
 import { CheckRow } from './CheckRow';
-import { CountTile } from './Tiles';
+import { CountTile } from './FigureTiles';
 import { TollPicker } from './TollPicker';
 
 interface ExtrasFieldsProps {

@@ -47,7 +47,7 @@ export function PassengerView({ estimate, onClose }: PassengerViewProps): ReactE
     >
       <Card style={styles.total} tabIndex={0}>
         <MoneyFigure amountHkd={totalHkd} isHero fixedDecimal testID="passenger-total" />
-        <Typography color="quiet" align="center" maxScale={1.3}>
+        <Typography color="quiet" align="center" maxScale={1.1}>
           {joinLanguages(describeJourney, '\n')}
         </Typography>
       </Card>
@@ -55,16 +55,16 @@ export function PassengerView({ estimate, onClose }: PassengerViewProps): ReactE
         {listBreakdownLines(estimate, i18n, 'zh-Hant').map(({ label, figure }, index) => (
           <Inline key={index} accessible style={styles.line}>
             <View style={styles.labels}>
-              <Typography variant="heading" maxScale={1.3}>
+              <Typography variant="heading" maxScale={1.1}>
                 {label}
               </Typography>
-              <Typography maxScale={1.3}>{englishLines[index]?.label}</Typography>
+              <Typography maxScale={1.1}>{englishLines[index]?.label}</Typography>
             </View>
             <Typography variant="figureKey">{figure}</Typography>
           </Inline>
         ))}
       </CardList>
-      <Typography color="quiet" align="center" maxScale={1.3}>
+      <Typography color="quiet" align="center" maxScale={1.1}>
         {joinLanguages((t) => t('fares.disclaimer'), '\n')}
       </Typography>
     </Overlay>

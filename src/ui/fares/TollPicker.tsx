@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { pickText } from '@/core/contract/bilingual';
-import { parseBlankAsZero } from '@/core/fares/inputs';
+import { parseBlankAsZero, parseTollsHkd } from '@/core/fares/inputs';
 import { RETURN_TOLL_RULES, sumTolls, toggleTunnel, type TollSelection } from '@/core/fares/tolls';
-import { formatAmount, formatHkd, parseAmount } from '@/core/money';
+import { formatAmount, formatHkd } from '@/core/money';
 import type { Tunnel } from '@/core/tunnels/tunnel';
 import { useFormats } from '@/hooks/useFormats';
 import { useTunnels } from '@/hooks/useTunnels';
@@ -17,7 +17,7 @@ import { SectionHeading } from '@/ui/components/SectionHeading';
 import { CheckRow } from './CheckRow';
 import { describeProblem } from './describeProblem';
 import { Overlay } from './Overlay';
-import { InputTile } from './Tiles';
+import { InputTile } from './FigureTiles';
 
 interface TollPickerProps {
   value: TollSelection;
@@ -31,10 +31,10 @@ export function TollPicker({ value, onChange, onClose }: TollPickerProps): React
   const tunnels = useTunnels().filter((tunnel) => tunnel.taxiTollHkd > 0);
   const crossings = tunnels.filter((tunnel) => tunnel.isHarbourCrossing);
   const [typedText, setTypedText] = useState(String(value.typedHkd || ''));
-  const typedError = describeProblem(t, parseAmount(typedText));
+  const typedError = describeProblem(t, parseTollsHkd(typedText));
 
   function changeTypedText(text: string): void {
-    const amount = parseBlankAsZero(text, parseAmount);
+    const amount = parseBlankAsZero(text, parseTollsHkd);
     setTypedText(text);
     onChange({ ...value, typedHkd: amount.ok ? amount.value : 0 });
   }

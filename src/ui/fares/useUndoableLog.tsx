@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -6,6 +7,7 @@ import type { IncomeLine } from '@/core/contract/shift';
 import { formatHkd } from '@/core/money';
 import { useDriver } from '@/hooks/useServices';
 import type { LineDetails } from '@/repositories/lines';
+import { isWalletEmpty } from '@/services/wallet/codeStore';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Inline } from '@/ui/components/Inline';
 import { Typography } from '@/ui/components/Typography';
@@ -25,7 +27,7 @@ interface UndoOffer {
 }
 
 export interface UndoableLog {
-  /** Logs the fare and clears `source`, unless the driver cancels. */
+  /** Logs the fare and clears `source`, unless the driver cancels. A QR fare then shows the code. */
   logFare(fare: LineDetails<IncomeLine>, lineId: string, source: FareSource): Promise<void>;
   discardFare(source: FareSource): Promise<void>;
   /** Says what was last done, with Undo. Null when there is nothing to undo. */
@@ -53,7 +55,7 @@ function UndoRow({ message, undo }: UndoOffer): ReactElement {
 
 export function useUndoableLog(): UndoableLog {
   const { t } = useTranslation();
-  const { records, logbook } = useDriver();
+  const { records, logbook, wallet } = useDriver();
   const logToShift = useLogFare();
   const [offer, setOffer] = useState<UndoOffer | null>(null);
 
@@ -91,6 +93,10 @@ export function useUndoableLog(): UndoableLog {
         method: t(`shifts.methods.${fare.method}`),
       });
       await clearWithUndo(source, message, lineId);
+      if (fare.method === 'qr' && !isWalletEmpty(wallet.codes.getState())) {
+        const params = { scheme: wallet.lastUsedScheme.getState(), amount: fare.amountHkd };
+        router.navigate({ pathname: '/wallet/[scheme]', params });
+      }
     },
     discardFare: (source) => clearWithUndo(source, t('fares.discarded')),
     undoRow: offer && <UndoRow {...offer} />,

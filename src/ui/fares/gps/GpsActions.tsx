@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ import { useAction } from '@/ui/interaction/useAction';
 import { useIsSettled } from '@/ui/interaction/useIsSettled';
 
 import { MethodKeys } from '../MethodKeys';
-import { InputTile } from '../Tiles';
+import { InputTile } from '../FigureTiles';
 import { useUndoableLog, type FareSource, type UndoableLog } from '../useUndoableLog';
 import { useGpsTrip, type PricedTrip } from './useGpsTrip';
 
@@ -43,9 +43,8 @@ function StoppedActions({ trip, log }: { trip: PricedTrip; log: UndoableLog }): 
   const { ask } = usePrompts();
   const { gpsTrip } = useDriver().fares;
   const tunnels = useTunnels();
-  const [correction, setCorrection] = useState<string | null>(null);
   const { phase, estimate, ...storedTrip } = trip;
-  const amountText = correction ?? estimate.totalHkd.toFixed(1);
+  const amountText = trip.correctionText ?? estimate.totalHkd.toFixed(1);
   const amount = parseAmount(amountText);
   const source: FareSource = { clear: gpsTrip.clear, restore: () => gpsTrip.restore(storedTrip) };
 
@@ -72,7 +71,7 @@ function StoppedActions({ trip, log }: { trip: PricedTrip; log: UndoableLog }): 
           <InputTile
             label={t('gps.amountToLog')}
             value={amountText}
-            onChange={setCorrection}
+            onChange={(correctionText) => gpsTrip.edit({ correctionText })}
             error={amount.ok ? undefined : t(`problems.${amount.problem}`)}
             maxScale={1.15}
           />

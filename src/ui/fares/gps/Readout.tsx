@@ -1,5 +1,5 @@
-import SignalHigh from 'lucide-react-native/icons/signal-high';
-import SignalLow from 'lucide-react-native/icons/signal-low';
+import Signal from 'lucide-react-native/icons/signal';
+import SignalMedium from 'lucide-react-native/icons/signal-medium';
 import Satellite from 'lucide-react-native/icons/satellite';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import { MoneyFigure } from '@/ui/components/MoneyFigure';
 import { Typography } from '@/ui/components/Typography';
 import { gap } from '@/ui/theme';
 
-const SIGNAL_ICONS = { searching: Satellite, good: SignalHigh, weak: SignalLow, lost: Satellite };
+const SIGNAL_ICONS = { searching: Satellite, good: Signal, weak: SignalMedium, lost: Satellite };
 
 function formatKm(distanceM: number): string {
   return (distanceM / 1000).toFixed(1);

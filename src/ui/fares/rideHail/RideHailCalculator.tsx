@@ -12,8 +12,9 @@ import { OptionGroup } from '@/ui/components/OptionGroup';
 import { Typography } from '@/ui/components/Typography';
 
 import { describeProblem } from '../describeProblem';
-import { InputTile } from '../Tiles';
+import { InputTile } from '../FigureTiles';
 import { TotalRow } from '../TotalRow';
+import { LogPriceButton } from './LogPriceButton';
 import type { RideHailForm } from './useRideHailForm';
 
 export function RideHailCalculator({ form }: { form: RideHailForm }): ReactElement {
@@ -77,6 +78,7 @@ export function RideHailCalculator({ form }: { form: RideHailForm }): ReactEleme
           {t('rideHail.ratesRemembered')}
         </Typography>
       </Card>
+      <LogPriceButton form={form} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { describeProblem } from '../describeProblem';
 import { ExtrasFields } from '../ExtrasFields';
 import { MethodKeys } from '../MethodKeys';
 import { TaxiTypePicker } from '../TaxiTypePicker';
-import { InputTile } from '../Tiles';
+import { InputTile } from '../FigureTiles';
 import { TotalRow } from '../TotalRow';
 import type { TaxiTypeChoice } from '../useFareTable';
 import { useUndoableLog, type FareSource } from '../useUndoableLog';
