@@ -93,6 +93,24 @@ CREATE TABLE "database_epoch" (
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "fare_tables" (
+	"taxi_type" text NOT NULL,
+	"version" text NOT NULL,
+	"effective_from" timestamp (3) with time zone NOT NULL,
+	"flag_fall_hkd" numeric(10, 1) NOT NULL,
+	"flag_km" double precision NOT NULL,
+	"step_meters" integer NOT NULL,
+	"wait_step_min" integer NOT NULL,
+	"step1_hkd" numeric(10, 1) NOT NULL,
+	"threshold_hkd" numeric(10, 1) NOT NULL,
+	"step2_hkd" numeric(10, 1) NOT NULL,
+	"baggage_hkd" numeric(10, 1) NOT NULL,
+	"animal_hkd" numeric(10, 1) NOT NULL,
+	"booking_hkd" numeric(10, 1) NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "fare_tables_taxi_type_version_pk" PRIMARY KEY("taxi_type","version")
+);
+--> statement-breakpoint
 CREATE TABLE "feed_errors" (
 	"source" text PRIMARY KEY NOT NULL,
 	"message" text NOT NULL,

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@/core/geo';
 import { foregroundLocation } from '@/device/fares/foregroundLocation';
 import type { FarePorts, LocationPermission } from '@/services/fares/ports';
 
@@ -10,6 +11,17 @@ function getOverriddenPermission(): LocationPermission | null {
   return setting === 'never' ? 'denied' : 'granted';
 }
 
+/** expo-location's web build accepts a cached position of any age, so it would never move. */
+async function readBrowserPosition(): Promise<Coordinates | null> {
+  if ((await foregroundLocation.getPermission()) !== 'granted') return null;
+  return new Promise((resolve) =>
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      () => resolve(null),
+    ),
+  );
+}
+
 /** The browser's own geolocation, until the workbench overrides its permission or replays a drive. */
 export function createBrowserFarePorts(): FarePorts {
   return {
@@ -20,7 +32,7 @@ export function createBrowserFarePorts(): FarePorts {
       getRestriction: foregroundLocation.getRestriction,
       async getCurrentPosition() {
         if (getOverriddenPermission() === 'denied') return null;
-        return replayedFix.getState() ?? foregroundLocation.getCurrentPosition();
+        return replayedFix.getState() ?? readBrowserPosition();
       },
       async watchFixes(listener) {
         const stopReplayed = replayedFix.subscribe((fix) => fix && listener(fix));
