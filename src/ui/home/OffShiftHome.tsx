@@ -5,6 +5,7 @@ import { useNow } from '@/hooks/useNow';
 import { AdBanner } from '@/ui/account/AdBanner';
 import { NextBookingCard } from '@/ui/bookings/NextBooking';
 import { Page } from '@/ui/components/Page';
+import { GpsTripLink } from '@/ui/fares/gps/GpsTripLink';
 import { UploadIndicator } from '@/ui/sync/UploadIndicator';
 import { WalletButton } from '@/ui/wallet/WalletButton';
 
@@ -19,6 +20,7 @@ export function OffShiftHome(): ReactElement {
     <Page kind="tab" title={formatDay(now)} headerAction={<WalletButton />}>
       <StartCard now={now} />
       <UploadIndicator />
+      <GpsTripLink />
       <TodayCard now={now} />
       <NextBookingCard />
       <ShortcutTiles />

@@ -9,6 +9,7 @@ import { NextBookingStrip } from '@/ui/bookings/NextBooking';
 import { Inline } from '@/ui/components/Inline';
 import { Page } from '@/ui/components/Page';
 import { Typography } from '@/ui/components/Typography';
+import { GpsTripLink } from '@/ui/fares/gps/GpsTripLink';
 import { useIsSettled } from '@/ui/interaction/useIsSettled';
 import { gap, TAP_SIZE } from '@/ui/theme';
 import { WalletButton } from '@/ui/wallet/WalletButton';
@@ -41,6 +42,7 @@ export function OnShiftHome({ shift }: { shift: Shift }): ReactElement {
         contentContainerStyle={styles.summaryContent}
       >
         <OpenShiftCard shift={shift} />
+        <GpsTripLink />
         <Inline>
           <NextBookingStrip />
           <WalletButton />
