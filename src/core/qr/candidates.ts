@@ -1,5 +1,5 @@
 import type { ContrastImage } from './filters';
-import type { FinderPattern } from './finderPatterns';
+import { isFinderModuleSet, type FinderPattern } from './finderPatterns';
 import { getCrossProduct, getDistance, scalePolygon, translatePoint, type Point } from './geometry';
 
 /** Three finder patterns that may belong to one code. */
@@ -15,11 +15,38 @@ export interface Candidate {
 
 /** Bounds the search, which is cubic in the number of patterns. Four codes have twelve. */
 const MAX_PATTERN_COUNT = 24;
-const MAX_DISTORTION = 1.3;
+const MAX_DISTORTION = 1.6;
 
-/** How far the number of edges on the timing pattern from `corner` to `end` is from its due. */
+function isDarkAt({ values, width }: ContrastImage, { x, y }: Point): boolean {
+  return (values[Math.floor(y) * width + Math.floor(x)] ?? 0) < 0;
+}
+
+/** The share of wrong modules in three finder patterns. Data that only resembles one has many. */
+function getFinderError(
+  contrast: ContrastImage,
+  patterns: [topLeft: FinderPattern, topRight: FinderPattern, bottomLeft: FinderPattern],
+  dimension: number,
+): number {
+  const [topLeft, topRight, bottomLeft] = patterns;
+  const meanModuleSize = (topLeft.moduleSize + topRight.moduleSize + bottomLeft.moduleSize) / 3;
+  let errorCount = 0;
+  for (const pattern of patterns) {
+    const step = pattern.moduleSize / meanModuleSize / (dimension - 7);
+    for (let row = -3; row <= 3; row++) {
+      const rowCenter = translatePoint(pattern, topLeft, bottomLeft, row * step);
+      for (let column = -3; column <= 3; column++) {
+        const point = translatePoint(rowCenter, topLeft, topRight, column * step);
+        const isSet = isDarkAt(contrast, point) !== pattern.isInverted;
+        if (isSet !== isFinderModuleSet(column, row)) errorCount++;
+      }
+    }
+  }
+  return errorCount / (patterns.length * 7 * 7);
+}
+
+/** The relative error in the number of edges on the timing pattern from `corner` to `end`. */
 function getTimingError(
-  { values, width }: ContrastImage,
+  contrast: ContrastImage,
   [corner, end, across]: [Point, Point, Point],
   dimension: number,
 ): number {
@@ -28,8 +55,7 @@ function getTimingError(
   let edgeCount = 0;
   let wasDark: boolean | undefined;
   for (let step = 0; step <= stepCount; step++) {
-    const { x, y } = translatePoint(start, corner, end, step / stepCount);
-    const isDark = (values[Math.floor(y) * width + Math.floor(x)] ?? 0) < 0;
+    const isDark = isDarkAt(contrast, translatePoint(start, corner, end, step / stepCount));
     if (wasDark === !isDark) edgeCount++;
     wasDark = isDark;
   }
@@ -59,7 +85,9 @@ function buildCandidate(
   const timingError =
     getTimingError(contrast, [topLeft, topRight, bottomLeft], dimension) +
     getTimingError(contrast, [topLeft, bottomLeft, topRight], dimension);
-  const distortion = Math.acos(Math.min(sine, 1)) + aspectError + sizeError + 0.6 * timingError;
+  const finderError = getFinderError(contrast, [topLeft, topRight, bottomLeft], dimension);
+  const angleError = Math.acos(Math.min(sine, 1));
+  const distortion = angleError + aspectError + sizeError + 0.6 * timingError + 3 * finderError;
   return distortion > MAX_DISTORTION
     ? null
     : { topLeft, topRight, bottomLeft, dimension, distortion };

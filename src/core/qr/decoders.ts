@@ -10,6 +10,7 @@ import {
 import jsQR from 'jsqr';
 
 import { sharpenImage, thresholdImage, type GrayImage } from './filters';
+import { isFinderModuleSet } from './finderPatterns';
 import { scalePolygon, translatePoint, type Point } from './geometry';
 
 export interface DecodedCode {
@@ -90,8 +91,7 @@ export function decodeWithJsQr({ values, width, height }: GrayImage): LocatedCod
 function repaintFinderPatterns({ values, width }: GrayImage): void {
   for (let y = 0; y < 8; y++) {
     for (let x = 0; x < 8; x++) {
-      const ring = Math.max(Math.abs(x - 3), Math.abs(y - 3));
-      const value = ring === 2 || ring === 4 ? 255 : 0;
+      const value = isFinderModuleSet(x - 3, y - 3) ? 0 : 255;
       values[y * width + x] = value;
       values[(width - 1 - y) * width + x] = value;
     }

@@ -20,6 +20,12 @@ const FINDER_MODULE_COUNT = 7;
 const AXIS_TOLERANCE = 0.75;
 const DIAGONAL_TOLERANCE = 1;
 
+/** `column` and `row` count modules from the pattern's centre. Its separator, at 4, is clear. */
+export function isFinderModuleSet(column: number, row: number): boolean {
+  const ring = Math.max(Math.abs(column), Math.abs(row));
+  return ring < 2 || ring === 3;
+}
+
 /** A pixel within the noise level repeats the one before it, so that flat areas have no edges. */
 function binarizeImage({ values, width, height }: ContrastImage): BitImage {
   const pixelCount = values.length;

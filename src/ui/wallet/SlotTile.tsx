@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Scheme } from '@/core/wallet/qrCode';
+import type { Slot } from '@/services/wallet/codeStore';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Card, Divider } from '@/ui/components/Card';
 import { Glyph } from '@/ui/components/Glyph';
@@ -46,12 +47,16 @@ export function SlotTile({ scheme }: { scheme: Scheme }): ReactElement {
   const { status, code } = useSlots()[scheme];
   const isEmpty = status === 'empty';
   const name = t(`wallet.schemes.${scheme}`);
+  const spokenLabels: Partial<Record<Slot['status'], string>> = {
+    empty: t('wallet.addCodeFor', { scheme: name }),
+    filled: t('wallet.showCode', { scheme: code?.label ? `${name} ${code.label}` : name }),
+  };
   const openEditor = (): void => router.navigate(`/wallet/${scheme}/edit`);
 
   return (
     <Card style={styles.tile} testID={`slot-${scheme}`}>
       <Tappable
-        aria-label={t(isEmpty ? 'wallet.addCodeFor' : 'wallet.showCode', { scheme: name })}
+        aria-label={spokenLabels[status]}
         onPress={() => router.navigate(isEmpty ? `/wallet/${scheme}/new` : `/wallet/${scheme}`)}
         onLongPress={isEmpty ? undefined : openEditor}
         style={styles.face}

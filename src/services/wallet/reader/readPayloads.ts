@@ -1,24 +1,35 @@
 import { getOutline, type Candidate } from '@/core/qr/candidates';
 import { blurImage, invertImage } from '@/core/qr/filters';
-import { getBoundingRegion, getDistance, scalePolygon } from '@/core/qr/geometry';
+import {
+  getBoundingRegion,
+  getDistance,
+  scalePolygon,
+  type Region,
+  type Size,
+} from '@/core/qr/geometry';
 
 import type { NativeImage } from '../ports';
+import { createBudget, PIXEL_COSTS } from './budget';
 import { createScanner, type Leftovers } from './scanner';
 import { renderView, toSourcePoint, type View } from './views';
 
-/** Views of the whole image, 400, 800 and 1,600 px long for a photo. */
+/** Views of the whole image, by their long side in pixels. */
 const PASSES = [
-  { pixelCount: 120_000, triesFallbacks: true, endProgress: 0.25 },
-  { pixelCount: 480_000, triesFallbacks: true, endProgress: 0.6 },
-  { pixelCount: 1_920_000, triesFallbacks: false, endProgress: 1 },
+  { side: 400, triesFallbacks: true, endProgress: 0.3 },
+  { side: 800, triesFallbacks: true, endProgress: 0.6 },
+  { side: 1600, triesFallbacks: false, endProgress: 1 },
 ];
+const BUDGET_REFERENCE_SIDE = 1024;
+/** A phone screen's. A narrower image, such as a scrolling screenshot, gets as many pixels. */
+const MIN_ASPECT_RATIO = 0.45;
 /** A pass has no fixed number of steps, so each covers this share of what is left of it. */
 const PROGRESS_PER_STEP = 0.15;
 const MAX_ENLARGEMENT = 2;
 const WIDE_MEAN_RADIUS = 24;
+/** Follows the edge of a hard shadow more closely, but breaks up large modules. */
 const NARROW_MEAN_RADIUS = 8;
 
-const MAX_CLOSE_UPS_PER_PASS = 2;
+const MAX_FAILED_CLOSE_UPS = 2;
 const CLOSE_UP_MARGIN = 1.35;
 const CLOSE_UP_MODULE_SIZE = 5;
 const MAX_CLOSE_UP_SIDE = 700;
@@ -34,21 +45,31 @@ export interface ReadOptions {
   isExpected?(payload: string): boolean;
 }
 
+function countViewPixels({ width, height }: Size, side: number): number {
+  return side ** 2 * Math.max(Math.min(width / height, height / width), MIN_ASPECT_RATIO);
+}
+
 /** Resolves to the distinct payloads of the QR codes in `source`. Rejects once `signal` aborts. */
 export async function readPayloads(
   source: NativeImage,
   { signal, onProgress, isExpected = () => true }: ReadOptions = {},
 ): Promise<string[]> {
   let progress = 0;
-  let passEnd = 0;
-  async function checkpoint(): Promise<void> {
+  let targetProgress = 0;
+  async function yieldToScreen(): Promise<void> {
     await new Promise((resolve) => setTimeout(resolve, 0));
     if (signal?.aborted) throw new Error('QR reading was aborted');
-    progress += (passEnd - progress) * PROGRESS_PER_STEP;
+    progress += (targetProgress - progress) * PROGRESS_PER_STEP;
     onProgress?.(progress);
   }
-  const scanner = createScanner(checkpoint);
+  const budget = createBudget(countViewPixels(source, BUDGET_REFERENCE_SIDE));
+  const scanner = createScanner(budget, yieldToScreen);
   const listPayloads = (): string[] => scanner.codes.flatMap(({ payload }) => payload ?? []);
+
+  async function renderWithinBudget(region: Region, scale: number): Promise<View | null> {
+    const cost = PIXEL_COSTS.jpeg * region.width * region.height * scale ** 2;
+    return budget.trySpend(cost) ? renderView(source, region, scale, yieldToScreen) : null;
+  }
 
   async function runUntilDecoded(attempts: (() => Promise<unknown>)[]): Promise<void> {
     const codeCount = scanner.codes.length;
@@ -63,8 +84,9 @@ export async function readPayloads(
       (CLOSE_UP_MODULE_SIZE * candidate.dimension) / getDistance(outline[0]!, outline[1]!),
       MAX_CLOSE_UP_SIDE / Math.max(region.width, region.height),
     );
-    const rendered = (await renderView(source, region, scale, checkpoint)).image;
-    const image = candidate.topLeft.isInverted ? invertImage(rendered) : rendered;
+    const closeUp = await renderWithinBudget(region, scale);
+    if (!closeUp) return;
+    const image = candidate.topLeft.isInverted ? invertImage(closeUp.image) : closeUp.image;
     await runUntilDecoded([
       () => scanner.scanCandidates({ region, image }, WIDE_MEAN_RADIUS),
       () => scanner.scanWithLibraries({ region, image }),
@@ -72,14 +94,16 @@ export async function readPayloads(
     ]);
   }
 
-  async function scanCloseUps(view: View, candidates: Candidate[]): Promise<void> {
+  async function scanWithCloseUps(view: View, meanRadius: number): Promise<Leftovers> {
+    const leftovers = await scanner.scanCandidates(view, meanRadius);
     let failureCount = 0;
-    for (const candidate of candidates) {
+    for (const candidate of leftovers.candidates) {
       const corners = [candidate.topLeft, candidate.topRight, candidate.bottomLeft];
-      if (failureCount === MAX_CLOSE_UPS_PER_PASS || scanner.isDecoded(view, ...corners)) continue;
+      if (failureCount === MAX_FAILED_CLOSE_UPS || scanner.isDecoded(view, ...corners)) continue;
       await scanCloseUp(view, candidate);
       if (!scanner.isDecoded(view, ...corners)) failureCount++;
     }
+    return leftovers;
   }
 
   function mayHideAnotherCode(view: View, scale: number, { patterns }: Leftovers): boolean {
@@ -90,19 +114,20 @@ export async function readPayloads(
     return Math.min(...sides) < MIN_CLEAR_SIDE || strayPatterns.length >= 2;
   }
 
-  const region = { left: 0, top: 0, width: source.width, height: source.height };
-  for (const { pixelCount, triesFallbacks, endProgress } of PASSES) {
-    passEnd = endProgress;
-    const scale = Math.min(Math.sqrt(pixelCount / (source.width * source.height)), MAX_ENLARGEMENT);
-    const view = await renderView(source, region, scale, checkpoint);
-    const leftovers = await scanner.scanCandidates(view, WIDE_MEAN_RADIUS);
-    await scanCloseUps(view, leftovers.candidates);
+  const { width, height } = source;
+  for (const { side, triesFallbacks, endProgress } of PASSES) {
+    targetProgress = endProgress;
+    const fittingScale = Math.sqrt(countViewPixels(source, side) / (width * height));
+    const scale = Math.min(fittingScale, MAX_ENLARGEMENT);
+    const view = await renderWithinBudget({ left: 0, top: 0, width, height }, scale);
+    if (!view) break;
+    const leftovers = await scanWithCloseUps(view, WIDE_MEAN_RADIUS);
     const isComplete = (): boolean =>
       listPayloads().some(isExpected) && !mayHideAnotherCode(view, scale, leftovers);
 
     if (triesFallbacks && !isComplete()) {
       await runUntilDecoded([
-        () => scanner.scanCandidates(view, NARROW_MEAN_RADIUS),
+        () => scanWithCloseUps(view, NARROW_MEAN_RADIUS),
         () => scanner.scanWithLibraries(view),
       ]);
     }

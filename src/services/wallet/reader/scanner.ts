@@ -3,11 +3,16 @@ import { decodeCandidate, listDimensions } from '@/core/qr/decodeCandidate';
 import { decodeWithJsQr, decodeWithZxing, type LocatedCode } from '@/core/qr/decoders';
 import { subtractLocalMean, type ContrastImage } from '@/core/qr/filters';
 import { locateFinderPatterns, type FinderPattern } from '@/core/qr/finderPatterns';
-import { isInsidePolygon, type Point } from '@/core/qr/geometry';
+import { getCentroid, isInsidePolygon, type Point } from '@/core/qr/geometry';
 
-import { toSourcePoint, type Checkpoint, type View } from './views';
+import { estimateDecodeCost, PIXEL_COSTS, type Budget } from './budget';
+import { toSourcePoint, type YieldToScreen, type View } from './views';
 
 const MAX_FAILURES_PER_VIEW = 3;
+const LIBRARIES = [
+  { decode: decodeWithZxing, pixelCost: PIXEL_COSTS.zxing },
+  { decode: decodeWithJsQr, pixelCost: PIXEL_COSTS.jsQr },
+];
 
 /** What a view shows of codes that could not be decoded in it. */
 export interface Leftovers {
@@ -27,10 +32,13 @@ export interface Scanner {
   scanWithLibraries(view: View): Promise<void>;
 }
 
-export function createScanner(checkpoint: Checkpoint): Scanner {
+export function createScanner(budget: Budget, yieldToScreen: YieldToScreen): Scanner {
   const codes: LocatedCode[] = [];
 
   function addCode(view: View, { payload, outline }: LocatedCode): void {
+    if (isDecoded(view, getCentroid(outline))) return;
+    // The next code of the same picture gets a full search too.
+    budget.reset();
     codes.push({ payload, outline: outline.map((point) => toSourcePoint(view, point)) });
   }
 
@@ -44,7 +52,8 @@ export function createScanner(checkpoint: Checkpoint): Scanner {
     candidate: Candidate,
   ): Promise<LocatedCode | null> {
     for (const dimension of listDimensions(candidate)) {
-      await checkpoint();
+      if (!budget.trySpend(estimateDecodeCost(dimension))) break;
+      await yieldToScreen();
       const code = decodeCandidate(contrast, candidate, dimension);
       if (code) return { ...code, outline: getOutline(candidate) };
     }
@@ -55,8 +64,10 @@ export function createScanner(checkpoint: Checkpoint): Scanner {
     codes,
     isDecoded,
     async scanCandidates(view, meanRadius) {
+      if (!budget.trySpend(PIXEL_COSTS.locate * view.image.values.length))
+        return { candidates: [], patterns: [] };
       const contrast = subtractLocalMean(view.image, meanRadius);
-      await checkpoint();
+      await yieldToScreen();
       const patterns = locateFinderPatterns(contrast).filter((point) => !isDecoded(view, point));
       const failures: Candidate[] = [];
       for (const candidate of listCandidates(contrast, patterns)) {
@@ -69,8 +80,9 @@ export function createScanner(checkpoint: Checkpoint): Scanner {
       return { candidates: failures, patterns };
     },
     async scanWithLibraries(view) {
-      for (const decode of [decodeWithZxing, decodeWithJsQr]) {
-        await checkpoint();
+      for (const { decode, pixelCost } of LIBRARIES) {
+        if (!budget.trySpend(pixelCost * view.image.values.length)) break;
+        await yieldToScreen();
         const code = decode(view.image);
         if (code) return addCode(view, code);
       }

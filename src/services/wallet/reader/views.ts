@@ -12,7 +12,7 @@ export interface View {
 }
 
 /** Lets the screen respond, and rejects if reading has been cancelled. */
-export type Checkpoint = () => Promise<void>;
+export type YieldToScreen = () => Promise<void>;
 
 /** jpeg-js blocks the JavaScript thread, so a large view is decoded in strips of this size. */
 const STRIP_PIXEL_COUNT = 130_000;
@@ -29,7 +29,7 @@ export async function renderView(
   source: NativeImage,
   region: Region,
   scale: number,
-  checkpoint: Checkpoint,
+  yieldToScreen: YieldToScreen,
 ): Promise<View> {
   const { width, height } = scaleSize(region, scale);
   const values = new Uint8ClampedArray(width * height);
@@ -41,7 +41,7 @@ export async function renderView(
       const strip = await resized.transform({ left: 0, top, ...size }, size);
       const jpeg = await strip.encodeJpeg().finally(() => strip.release());
       values.set(decodeGreenChannel(jpeg), top * width);
-      await checkpoint();
+      await yieldToScreen();
     }
   } finally {
     resized.release();

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { detectScheme, selectPayloads } from '@/core/wallet/payloads';
+import { detectScheme, findRefusal, selectPayloads } from '@/core/wallet/payloads';
 import type { CodeContent, Scheme } from '@/core/wallet/qrCode';
 import { usePorts } from '@/hooks/useServices';
 import { readImageFile } from '@/services/wallet/reader/readImageFile';
@@ -41,7 +41,8 @@ export function AddCodePage({ scheme }: { scheme: Scheme }): ReactElement {
     const payloads = await readImageFile(imageFiles, uri, {
       signal,
       onProgress: (progress) => setStep({ name: 'reading', progress }),
-      isExpected: (payload) => detectScheme(payload) === scheme,
+      // An advertisement's code must not end the search for a smaller payment code beside it.
+      isExpected: (payload) => detectScheme(payload) !== null || findRefusal(payload) !== null,
     }).catch(() => null);
     if (signal.aborted) return;
     if (!payloads) return returnToSource('unreadableFile');

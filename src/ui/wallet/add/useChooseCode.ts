@@ -20,21 +20,27 @@ export function useChooseCode(slot: Scheme): (payloads: string[]) => Promise<Cod
   const getName = (scheme: Scheme | null): string =>
     scheme ? t(`wallet.schemes.${scheme}`) : t('walletImport.unknownScheme');
 
+  /** The scheme's name, with part of the payload where the name does not identify the code. */
+  function describeChoice(payload: string, payloads: string[]): string {
+    const scheme = detectScheme(payload);
+    const sameSchemeCount = payloads.filter((other) => detectScheme(other) === scheme).length;
+    if (scheme && sameSchemeCount === 1) return getName(scheme);
+    const { recipient, fixedAmount } = parseFpsCode(payload) ?? {};
+    const detail = abbreviateText(recipient ?? payload.replace(/^\w+:\/\//, ''), MAX_CHOICE_LENGTH);
+    return t('walletImport.choice', {
+      scheme: getName(scheme),
+      detail: fixedAmount ? `${detail} · HK$${fixedAmount}` : detail,
+    });
+  }
+
   const askForPayload = (payloads: string[]): Promise<string | null> =>
     ask({
       title: t('walletImport.chooseTitle'),
       message: t('walletImport.chooseMessage'),
-      choices: payloads.map((payload, index) => ({
+      choices: payloads.map((payload) => ({
         answer: payload,
         variant: 'secondary',
-        label: t('walletImport.choice', {
-          position: index + 1,
-          scheme: getName(detectScheme(payload)),
-          detail: abbreviateText(
-            parseFpsCode(payload)?.recipient ?? payload.replace(/^\w+:\/\//, ''),
-            MAX_CHOICE_LENGTH,
-          ),
-        }),
+        label: describeChoice(payload, payloads),
       })),
     });
 

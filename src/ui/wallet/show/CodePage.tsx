@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SCHEMES, type Scheme } from '@/core/wallet/qrCode';
+import { SCHEMES, type QrCode, type Scheme } from '@/core/wallet/qrCode';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Inline } from '@/ui/components/Inline';
 import { MoneyFigure } from '@/ui/components/MoneyFigure';
@@ -16,11 +16,29 @@ import { goBack } from '@/ui/shell/goBack';
 import { gap, LookContext, useLook } from '@/ui/theme';
 
 import { MissingCode } from '../MissingCode';
+import { useCodeWarning } from '../useCodeWarning';
 import { useSlots } from '../useSlots';
 import { ShownCode } from './ShownCode';
 
 /** Larger text would leave the code too small to scan from the back seat. */
 const MAX_TEXT_SCALE = 1.1;
+
+function CodeCaption({ code }: { code: QrCode }): ReactElement {
+  const { t } = useTranslation();
+  const warning = useCodeWarning(code.payload);
+  return (
+    <View>
+      <Typography variant="strong" align="center" numberOfLines={2}>
+        {[t(`wallet.passenger.${code.scheme}`), code.label].filter(Boolean).join(' · ')}
+      </Typography>
+      {warning ? (
+        <Typography variant="captionStrong" color="caution" align="center">
+          {warning}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}
 
 interface CodePageProps {
   /** The code to open on. If its slot is empty, the first other code is shown. */
@@ -73,6 +91,7 @@ export function CodePage({ scheme, amountHkd, action }: CodePageProps): ReactEle
               />
             </View>
           )}
+          {slot.code && <CodeCaption code={slot.code} />}
         </View>
       </LookContext>
     </Page>
