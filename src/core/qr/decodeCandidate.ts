@@ -9,10 +9,10 @@ import { sampleContrast, type PointList } from './sampling';
 const CONTRAST_GAIN = 0.75;
 
 /** The valid dimensions (21, 25 … 177) near the candidate's estimate, the nearest first. */
-export function listDimensions({ dimension: estimate, topLeft }: Candidate): number[] {
+export function listDimensions({ dimension: estimate, topLeft, distortion }: Candidate): number[] {
   const nearest = 4 * Math.round((estimate - 1) / 4) + 1;
-  // The module size is measured in whole pixels, so small modules give a rougher estimate.
-  const maxError = 2 + estimate * (0.02 + 0.12 / topLeft.moduleSize);
+  // Small modules and a slanted view both make the estimate rougher.
+  const maxError = 2 + estimate * (0.02 + 0.08 / topLeft.moduleSize + 0.03 * distortion);
   return [nearest, nearest - 4, nearest + 4, nearest - 8, nearest + 8]
     .filter((value) => value >= 21 && value <= 177 && Math.abs(value - estimate) <= maxError)
     .sort((first, second) => Math.abs(first - estimate) - Math.abs(second - estimate));

@@ -73,3 +73,9 @@ export function thresholdImage(image: GrayImage, radius: number): GrayImage {
 export function invertImage(image: GrayImage): GrayImage {
   return { ...image, values: image.values.map((value) => 255 - value) };
 }
+
+/** A square-root curve, after which paper in shadow is nearer to lit paper than to ink. */
+export function liftShadows(image: GrayImage): GrayImage {
+  const curve = Uint8ClampedArray.from({ length: 256 }, (_, value) => Math.sqrt(255 * value));
+  return { ...image, values: image.values.map((value) => curve[value]!) };
+}

@@ -1,5 +1,5 @@
 import { getOutline, type Candidate } from '@/core/qr/candidates';
-import { blurImage, invertImage } from '@/core/qr/filters';
+import { blurImage, invertImage, liftShadows } from '@/core/qr/filters';
 import {
   getBoundingRegion,
   getDistance,
@@ -90,7 +90,11 @@ export async function readPayloads(
     await runUntilDecoded([
       () => scanner.scanCandidates({ region, image }, WIDE_MEAN_RADIUS),
       () => scanner.scanWithLibraries({ region, image }),
-      () => scanner.scanCandidates({ region, image: blurImage(image, 1) }, NARROW_MEAN_RADIUS),
+      () =>
+        scanner.scanCandidates(
+          { region, image: liftShadows(blurImage(image, 1)) },
+          NARROW_MEAN_RADIUS,
+        ),
     ]);
   }
 
@@ -108,10 +112,13 @@ export async function readPayloads(
 
   function mayHideAnotherCode(view: View, scale: number, { patterns }: Leftovers): boolean {
     const sides = scanner.codes.map(({ outline }) => getDistance(outline[0]!, outline[1]!) * scale);
-    const strayPatterns = patterns.filter(
-      (pattern) => pattern.rowCount >= 4 && !scanner.isDecoded(view, pattern),
+    const clearPatterns = patterns.filter(
+      ({ rowCount, moduleSize }) => rowCount >= Math.max(4, 2 * moduleSize),
     );
-    return Math.min(...sides) < MIN_CLEAR_SIDE || strayPatterns.length >= 2;
+    return (
+      Math.min(...sides) < MIN_CLEAR_SIDE ||
+      clearPatterns.some((pattern) => !scanner.isDecoded(view, pattern))
+    );
   }
 
   const { width, height } = source;
@@ -127,7 +134,7 @@ export async function readPayloads(
 
     if (triesFallbacks && !isComplete()) {
       await runUntilDecoded([
-        () => scanWithCloseUps(view, NARROW_MEAN_RADIUS),
+        () => scanWithCloseUps({ ...view, image: liftShadows(view.image) }, NARROW_MEAN_RADIUS),
         () => scanner.scanWithLibraries(view),
       ]);
     }

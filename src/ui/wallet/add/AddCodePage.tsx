@@ -41,8 +41,8 @@ export function AddCodePage({ scheme }: { scheme: Scheme }): ReactElement {
     const payloads = await readImageFile(imageFiles, uri, {
       signal,
       onProgress: (progress) => setStep({ name: 'reading', progress }),
-      // An advertisement's code must not end the search for a smaller payment code beside it.
-      isExpected: (payload) => detectScheme(payload) !== null || findRefusal(payload) !== null,
+      // Another code on the same card must not end the search for this slot's.
+      isExpected: (payload) => detectScheme(payload) === scheme || findRefusal(payload) !== null,
     }).catch(() => null);
     if (signal.aborted) return;
     if (!payloads) return returnToSource('unreadableFile');
