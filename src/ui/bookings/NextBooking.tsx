@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { findNextBooking } from '@/core/bookings/schedule';
 import { formatRoute, joinParts } from '@/core/bookings/text';
+import { DAY_MS, toMillis } from '@/core/time';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useServices';
 import { ActionButton } from '@/ui/components/ActionButton';
@@ -42,6 +43,8 @@ export function NextBookingCard(): ReactElement {
       </Card>
     );
   }
+  // Home stays open for hours, so it polls arrivals only for a pickup within a day.
+  const isFlightNear = Boolean(booking.flightNo) && toMillis(booking.pickupAt) < now + DAY_MS;
   return (
     <Card style={styles.frame}>
       <Tappable
@@ -60,7 +63,7 @@ export function NextBookingCard(): ReactElement {
           {joinParts([formatRoute(booking), booking.passengerName])}
         </Typography>
       </Tappable>
-      {booking.flightNo ? <BookedFlightLine booking={booking} /> : null}
+      {isFlightNear && <BookedFlightLine booking={booking} />}
     </Card>
   );
 }

@@ -42,8 +42,8 @@ test('a cancelled flight proposes no move', () => {
   expect(proposePickupMove(BOOKING, buildFlight(60, { status: 'cancelled' }))).toBeNull();
 });
 
-test('after any series of accepted moves, the pickup keeps its distance from the arrival', () => {
-  fc.assert(
+test('after any series of accepted moves, the pickup keeps its distance from the arrival', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.integer({ min: -60, max: 700 }), { minLength: 1 }), (delays) => {
       let booking = BOOKING;
       for (const delay of delays) {

@@ -52,11 +52,11 @@ test('the list has upcoming bookings by Hong Kong day, then past ones latest fir
   ]);
 });
 
-test('every booking is in the list exactly once', () => {
+test('every booking is in the list exactly once', async () => {
   const bookingArbitrary = fc
     .tuple(fc.integer({ min: -3000, max: 3000 }), fc.constantFrom('upcoming', 'done', 'cancelled'))
     .map(([minutes, status]) => buildAhead(minutes, { status }));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(bookingArbitrary), (bookings) => {
       const listedIds = buildListRows(bookings, NOW).flatMap((row) => row.booking?.id ?? []);
       expect(listedIds.sort()).toEqual(bookings.map(({ id }) => id).sort());

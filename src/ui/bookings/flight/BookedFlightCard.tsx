@@ -13,10 +13,10 @@ import { Glyph } from '@/ui/components/Glyph';
 import { Inline } from '@/ui/components/Inline';
 import { Tag } from '@/ui/components/Tag';
 import { Typography } from '@/ui/components/Typography';
+import { getFlightTone } from '@/ui/info/flights/flightTone';
 import { useFlightStatusLabel } from '@/ui/info/flights/useFlightStatusLabel';
 import { UpdatedLine } from '@/ui/info/UpdatedLine';
 
-import { getFlightTone } from './flightTone';
 import { useBookedFlight } from './useBookedFlight';
 
 const NO_FLIGHT_MESSAGES = {

@@ -7,10 +7,10 @@ import { formatClockTime } from '@/core/time';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Inline } from '@/ui/components/Inline';
 import { Tag } from '@/ui/components/Tag';
+import { getFlightTone } from '@/ui/info/flights/flightTone';
 import { useFlightStatusLabel } from '@/ui/info/flights/useFlightStatusLabel';
 import { gap } from '@/ui/theme';
 
-import { getFlightTone } from './flightTone';
 import { useBookedFlight } from './useBookedFlight';
 
 /** The last line of a booking's card: the flight's status, and the move that it calls for. */
