@@ -110,9 +110,9 @@ describe('spellAmount', () => {
   });
 });
 
-test('any sequence of key changes leaves four different method keys', () => {
+test('any sequence of key changes leaves four different method keys', async () => {
   const change = fc.tuple(fc.nat(3), fc.constantFrom(...INCOME_METHODS));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(change), (changes) => {
       let keys = DEFAULT_METHOD_KEYS.taxi;
       for (const [index, method] of changes) {

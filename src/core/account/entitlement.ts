@@ -3,7 +3,7 @@ import { DAY_MS } from '../time';
 
 const STATUS_LIFETIME_MS = 7 * DAY_MS;
 
-export interface StatusCheck extends SubscriptionStatus {
+interface StatusCheck extends SubscriptionStatus {
   checkedAt: number;
 }
 
