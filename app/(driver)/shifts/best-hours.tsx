@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { BestHoursReport } from '@/ui/books/BestHoursReport';
 import { Page } from '@/ui/components/Page';
-import { HistoryGate } from '@/ui/sync/HistoryGate';
 import { UploadIndicator } from '@/ui/sync/UploadIndicator';
 
 export default function BestHoursRoute(): ReactElement {
@@ -11,9 +10,7 @@ export default function BestHoursRoute(): ReactElement {
   return (
     <Page title={t('bestHours.title')}>
       <UploadIndicator />
-      <HistoryGate>
-        <BestHoursReport />
-      </HistoryGate>
+      <BestHoursReport />
     </Page>
   );
 }

@@ -10,7 +10,6 @@ import { useNow } from '@/hooks/useNow';
 import { CsvExportForm, TaxSummaryForm } from '@/ui/books/ExportForms';
 import { OptionGroup } from '@/ui/components/OptionGroup';
 import { Page } from '@/ui/components/Page';
-import { HistoryGate } from '@/ui/sync/HistoryGate';
 import { UnreadableNotice } from '@/ui/sync/UnreadableNotice';
 import { UploadIndicator } from '@/ui/sync/UploadIndicator';
 
@@ -40,9 +39,7 @@ export default function ExportRoute(): ReactElement {
       />
       <UploadIndicator />
       <UnreadableNotice />
-      <HistoryGate>
-        <Form initialPeriod={period} now={now} />
-      </HistoryGate>
+      <Form initialPeriod={period} now={now} />
     </Page>
   );
 }

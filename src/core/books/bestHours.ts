@@ -5,7 +5,7 @@ import { selectTimedFares, type TimedFare } from './timedFares';
 
 export const MIN_SAMPLE_SHIFTS = 10;
 /** About six months of full-time work, so that old fares and habits drop out. */
-const MAX_SAMPLE_SHIFTS = 150;
+export const MAX_SAMPLE_SHIFTS = 150;
 /** Lines that were all typed within this span are totals, even on an open shift. */
 const MIN_FARE_SPAN_MS = 30 * MINUTE_MS;
 /** More than one hour, so that no rate comes from a single date. */

@@ -2,8 +2,14 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findBestHours, MIN_SAMPLE_SHIFTS, type HourSlot } from '@/core/books/bestHours';
+import {
+  findBestHours,
+  MAX_SAMPLE_SHIFTS,
+  MIN_SAMPLE_SHIFTS,
+  type HourSlot,
+} from '@/core/books/bestHours';
 import { formatAmount, formatHkd } from '@/core/money';
+import { toMillis } from '@/core/time';
 import { useRecords } from '@/hooks/useServices';
 import { BlankSlate } from '@/ui/components/BlankSlate';
 import { Card, Divider } from '@/ui/components/Card';
@@ -11,6 +17,7 @@ import { FigureLine } from '@/ui/components/FigureLine';
 import { Inline } from '@/ui/components/Inline';
 import { SectionHeading } from '@/ui/components/SectionHeading';
 import { Typography } from '@/ui/components/Typography';
+import { HistoryGate } from '@/ui/sync/HistoryGate';
 import { useIsLargeText } from '@/ui/theme';
 
 import { HourHeatMap } from './HourHeatMap';
@@ -39,8 +46,15 @@ export function BestHoursReport(): ReactElement {
   const weekdays = useWeekdayNames();
   const isLargeText = useIsLargeText();
   const shifts = useRecords((state) => state.shifts);
-  const { shiftCount, slots } = useMemo(() => findBestHours(shifts), [shifts]);
+  const completeSince = useRecords((state) => state.completeSince);
+  const isHistoryLoaded = useRecords((state) => state.history === 'loaded');
+  const { shiftCount, slots } = useMemo(
+    () => findBestHours(shifts.filter((shift) => toMillis(shift.startAt) >= completeSince)),
+    [shifts, completeSince],
+  );
 
+  // Older shifts can change the result only while the sample is not full.
+  if (shiftCount < MAX_SAMPLE_SHIFTS && !isHistoryLoaded) return <HistoryGate />;
   if (slots.length === 0) {
     const message =
       shiftCount < MIN_SAMPLE_SHIFTS

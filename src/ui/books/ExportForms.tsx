@@ -13,6 +13,7 @@ import { DateTimeInput } from '@/ui/components/DateTimeInput';
 import { FigureLine } from '@/ui/components/FigureLine';
 import { Typography } from '@/ui/components/Typography';
 import { TotalsBreakdown } from '@/ui/shifts/TotalsBreakdown';
+import { HistoryGate } from '@/ui/sync/HistoryGate';
 
 import { ExportButton } from './ExportButton';
 import { PeriodStepper } from './PeriodStepper';
@@ -93,13 +94,15 @@ export function CsvExportForm({ initialPeriod, now }: ExportFormProps): ReactEle
         onChange={setLastDayAt}
         error={range.endAt <= range.startAt ? t('exporting.endBeforeStart') : undefined}
       />
-      <ExportPreview
-        range={range}
-        now={now}
-        description={t('exporting.csvDescription')}
-        label={t('exporting.shareCsv')}
-        onExport={(options) => books.shareShiftsCsv(range, options)}
-      />
+      <HistoryGate since={range.startAt}>
+        <ExportPreview
+          range={range}
+          now={now}
+          description={t('exporting.csvDescription')}
+          label={t('exporting.shareCsv')}
+          onExport={(options) => books.shareShiftsCsv(range, options)}
+        />
+      </HistoryGate>
     </>
   );
 }
@@ -111,13 +114,15 @@ export function TaxSummaryForm({ initialPeriod, now }: ExportFormProps): ReactEl
   return (
     <>
       <PeriodStepper label={t('books.taxYear')} period={taxYear} now={now} onChange={setTaxYear} />
-      <ExportPreview
-        range={taxYear}
-        now={now}
-        description={t('exporting.pdfDescription')}
-        label={t('exporting.sharePdf')}
-        onExport={(options) => books.shareTaxSummary(taxYear, options)}
-      />
+      <HistoryGate since={taxYear.startAt}>
+        <ExportPreview
+          range={taxYear}
+          now={now}
+          description={t('exporting.pdfDescription')}
+          label={t('exporting.sharePdf')}
+          onExport={(options) => books.shareTaxSummary(taxYear, options)}
+        />
+      </HistoryGate>
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { buildOverview, type Overview } from '@/core/books/overview';
 import { getPeriod, type Period } from '@/core/periods';
 import { toMillis } from '@/core/time';
-import { LAUNCH_WINDOW_MS } from '@/db/entries';
 import { useRecords } from '@/hooks/useServices';
 
 /**
@@ -13,8 +12,7 @@ import { useRecords } from '@/hooks/useServices';
 export function useOverview(period: Period, now: number): Overview | null {
   const shifts = useRecords((state) => state.shifts);
   const previous = getPeriod(period.unit, period.startAt, -1);
-  const isInLaunchWindow = toMillis(previous.startAt) > now - LAUNCH_WINDOW_MS;
-  const isLoaded = useRecords((state) => isInLaunchWindow || state.history === 'loaded');
+  const isLoaded = useRecords((state) => state.completeSince <= toMillis(previous.startAt));
   return useMemo(
     () => (isLoaded ? buildOverview(shifts, period, now) : null),
     [isLoaded, shifts, period, now],
