@@ -3,7 +3,7 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import { INFO_KINDS, type InfoKind } from '@/core/contract/info';
 
 import { registerFeedCommands } from '../feeds/commands';
-import { DATE_ORDERS, type DateOrder } from '../feeds/csv/dateOrder';
+import { DATE_ORDERS, type DateOrder } from '../feeds/csv/dateCells';
 import { CSV_LAYOUTS } from '../feeds/csv/layouts';
 import { parseCsv } from '../feeds/csv/parseCsv';
 import { readFeed } from '../feeds/feedFormat';

@@ -7,7 +7,7 @@ import { toInstant } from '@/core/time';
 
 import { ImportError, parseShape } from './importError';
 
-export const MAX_ITEM_COUNT = 5000;
+const MAX_ITEM_COUNT = 5000;
 
 type WithoutFetchedAt<Item> = Item extends unknown ? Omit<Item, 'fetchedAt'> : never;
 

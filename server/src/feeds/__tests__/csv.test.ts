@@ -23,6 +23,7 @@ for (const [name, text] of Object.entries({
   'other header spellings': `中文名稱, Name (English) ,PRICE (HK$),Month,Latitude,Longitude\n${ROW}`,
   'a currency sign and a month name': `${HEADER}\n永安街, "Wing On, East",HK$ 4.19,Mar-27,22.36,114.13`,
   'full-width digits and a Chinese month': `${HEADER}\n永安街,"Wing On, East",４.１９,2027年3月,22.36,114.13`,
+  'a number in exponent form': `${HEADER}\n${ROW.replace('4.19', '4.19E+00')}`,
   'unknown and empty columns': `${HEADER},checked,,\n${ROW},yes,,`,
 })) {
   test(`a file with ${name} reads like the clean one`, () => {
@@ -47,6 +48,7 @@ for (const [name, text, cause] of [
   ['a cut-off row', 'title,price,brand\nA,4.1', /row 2: .*cut off/],
   ['an unclosed quote', 'title,price\nA,4\n"B', /row 3: Quote Not Closed/],
   ['a repeated id', 'id,title,price\n1,A,4\n1,B,4', /row 3: the id "1" is used twice/],
+  ['an endless row', `title,price${','.repeat(1e6)}`, /row 1: Max Record Size/],
   ['too many rows', `title,price\n${'A,4\n'.repeat(5001)}`, /limit of 5000/],
 ]) {
   test(`a file with ${name} is refused with the cause`, () => {
@@ -57,6 +59,7 @@ for (const [name, text, cause] of [
 for (const date of [
   '2027/3/25',
   '20270325',
+  '46471',
   '25/3/2027',
   '3/25/27',
   '25.03.2027',

@@ -14,6 +14,8 @@ import { simplifyName } from './headers';
 
 /** Spreadsheets add this to a cell that holds only a date. */
 const MIDNIGHT = /[ T]0?0:00(:00)?$/;
+const EXPONENT_FORM = /^\d(\.\d+)?e[-+]?\d+$/i;
+const CURRENCY = /HK\$|HKD|\$|元/i;
 
 function createCell<Value>(
   parse: (text: string) => Value | null,
@@ -24,7 +26,8 @@ function createCell<Value>(
 
 export function createNumberCell(limits: DecimalLimits): z.ZodType<number, string> {
   return createCell((text) => {
-    const parsed = parseDecimal(text.replace(/HK\$|HKD|\$|元/i, ''), limits);
+    const digits = EXPONENT_FORM.test(text) ? String(Number(text)) : text.replace(CURRENCY, '');
+    const parsed = parseDecimal(digits, limits);
     return parsed.ok ? parsed.value : null;
   }, `a number from 0 to ${limits.max} with at most ${limits.decimalPlaces} decimal places`);
 }

@@ -6,7 +6,7 @@ import { hashContent, type InfoDraft } from '../../info/items';
 import { parseClockTime } from '../parsing/dates';
 import type { InputFile } from '../parsing/inputFile';
 import { tagLanguage } from '../parsing/text';
-import { applyDateOrder, type DateOrder } from './dateOrder';
+import { normalizeDateCells, type DateOrder } from './dateCells';
 import type { CsvLayout } from './layout';
 import { CSV_LAYOUTS } from './layouts';
 import { readTable, type Cell, type Row, type Table } from './table';
@@ -59,7 +59,7 @@ export function parseCsv(file: InputFile, kind: InfoKind, dateOrder?: DateOrder)
   if (table.rows.length === 0) throw new ImportError(`${file.name}: no rows under the header`);
 
   const idCounts = new Map<string, number>();
-  const drafts = applyDateOrder(table.rows, dateOrder).map((row) => {
+  const drafts = normalizeDateCells(table.rows, dateOrder).map((row) => {
     const draft = parseRow(row, layout, table);
     // Without an id the title identifies the row, so that a new price counts as a change.
     const baseId = draft.id || hashContent(pickText(draft.title, 'en')).slice(0, 12);

@@ -1,8 +1,8 @@
 import { CsvError, parse } from 'csv-parse/sync';
 
 import { ImportError } from '../../info/importError';
-import { MAX_ITEM_COUNT } from '../../info/items';
 import type { InputFile } from '../parsing/inputFile';
+import { MAX_ROW_COUNT } from '../parsing/rows';
 import { cleanText } from '../parsing/text';
 import { matchHeader, type Column } from './headers';
 
@@ -10,7 +10,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_HEADER_OFFSET = 20_000;
 const MAX_ROW_LENGTH = 50_000;
-const MAX_ROW_COUNT = 4 * MAX_ITEM_COUNT;
+const MAX_COLUMN_COUNT = 1024;
 
 export interface Cell extends Column {
   text: string;
@@ -55,6 +55,7 @@ function parseRecords(file: InputFile, delimiter: string): string[][] {
       relax_quotes: true,
       ltrim: delimiter !== '\t',
       max_record_size: MAX_ROW_LENGTH,
+      ignore_last_delimiters: MAX_COLUMN_COUNT,
       to: MAX_ROW_COUNT + 1,
     }).map((record) => record.map(cleanText));
   } catch (error) {

@@ -10,6 +10,7 @@ import type { FeedFormat } from '../feedFormat';
 import { describeOrigins } from '../lookups/airports';
 import { addOneDay, findDates, parseClockTime } from '../parsing/dates';
 import { parseJsonFile, type InputFile } from '../parsing/inputFile';
+import { createRowsSchema } from '../parsing/rows';
 import { createParsedSchema, feedTextSchema, requiredTextSchema } from '../parsing/text';
 
 const MAX_EARLY_ARRIVAL_MS = 12 * HOUR_MS;
@@ -24,7 +25,7 @@ const STATUS_PATTERNS: [RegExp, FlightStatus][] = [
   [/^delayed\b/i, 'delayed'],
 ];
 
-const problemSchema = z.object({ problemNo: z.coerce.string(), message: z.string() });
+const problemSchema = z.object({ problemNo: z.string().or(z.number()), message: z.string() });
 
 const arrivalSchema = z.object({
   time: createParsedSchema(parseClockTime, 'a time'),
@@ -35,12 +36,12 @@ const arrivalSchema = z.object({
   hall: feedTextSchema,
 });
 
-const daysSchema = z.array(
+const daysSchema = createRowsSchema(
   z.object({
     date: z.iso.date(),
     arrival: z.literal(true, 'expected arrivals, found departures'),
     cargo: z.literal(false, 'expected passenger flights, found cargo flights').optional(),
-    list: z.array(arrivalSchema),
+    list: createRowsSchema(arrivalSchema),
   }),
 );
 

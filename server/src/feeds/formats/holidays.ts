@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { FeedFormat } from '../feedFormat';
 import { parseDate } from '../parsing/dates';
 import { parseJsonFile } from '../parsing/inputFile';
+import { createRowsSchema } from '../parsing/rows';
 import { createParsedSchema, requiredTextSchema, tagLanguage } from '../parsing/text';
 
 const holidaySchema = z.object({
@@ -11,7 +12,7 @@ const holidaySchema = z.object({
 });
 
 const calendarSchema = z.object({
-  vcalendar: z.array(z.object({ vevent: z.array(holidaySchema) })),
+  vcalendar: z.array(z.object({ vevent: createRowsSchema(holidaySchema) })),
 });
 
 export const holidays: FeedFormat = {

@@ -17,6 +17,8 @@ import { buildOccurrences } from './eventTimes';
 const FILE_NAMES = { events: 'events.xml', venues: 'venues.xml', event_dates: 'eventDates.xml' };
 /** The publisher's marker for an event without dates. */
 const PLACEHOLDER_DATE = '2099-01-01';
+const MAX_DATES_PER_EVENT = 4000;
+const MAX_OCCURRENCE_COUNT = 200_000;
 
 const eventsSchema = z.object({
   event: repeatElement(
@@ -50,7 +52,7 @@ const datesSchema = z.object({
   event: repeatElement(
     z.object({
       '@id': requiredTextSchema,
-      indate: repeatElement(createParsedSchema(parseDate, 'a date')),
+      indate: repeatElement(createParsedSchema(parseDate, 'a date'), MAX_DATES_PER_EVENT),
     }),
   ).refine((events) => events.length > 0, 'no rows'),
 });
@@ -84,12 +86,18 @@ export const lcsdEvents: FeedFormat = {
       readDocument('event_dates', datesSchema).event.map((event) => [event['@id'], event.indate]),
     );
 
+    let occurrenceCount = 0;
     return events.map((event) => {
       const venue = venues.get(event.venueid);
       const bigVenue = findBigVenue(venue?.venuee ?? '');
       const dates = (datesByEvent.get(event['@id']) ?? []).filter(
         (date) => date < PLACEHOLDER_DATE,
       );
+      const occurrences = buildOccurrences(dates, event.predateE, event.progtimee);
+      occurrenceCount += occurrences.length;
+      if (occurrenceCount > MAX_OCCURRENCE_COUNT) {
+        throw new ImportError(`The events have more than ${MAX_OCCURRENCE_COUNT} occurrences`);
+      }
       return {
         kind: 'event',
         id: event['@id'],
@@ -97,7 +105,7 @@ export const lcsdEvents: FeedFormat = {
         body: toBilingual(event.predateC, event.predateE),
         venue: toBilingual(venue?.venuec, venue?.venuee),
         venueSeats: bigVenue?.seats,
-        occurrences: buildOccurrences(dates, event.predateE, event.progtimee),
+        occurrences,
         ...(toPosition(venue?.latitude, venue?.longitude) ?? bigVenue?.position),
       };
     });

@@ -56,6 +56,7 @@ export function parseJsonFile<Value>(file: InputFile, schema: z.ZodType<Value>):
     return parseShape(schema, JSON.parse(file.text), file.name);
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
-    throw new ImportError(`${file.name}: not JSON, or cut off: ${error.message}`);
+    const cause = error.message.replace(/\s+/g, ' ');
+    throw new ImportError(`${file.name}: not JSON, or cut off: ${cause}`);
   }
 }

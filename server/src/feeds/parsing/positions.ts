@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Coordinates } from '@/core/geo';
 
+import { createRowsSchema } from './rows';
+
 export const HONG_KONG_BOUNDS = {
   lat: { min: 22.1, max: 22.6 },
   lng: { min: 113.8, max: 114.5 },
@@ -13,8 +15,8 @@ export function isInBounds(axis: keyof Coordinates, degrees: number): boolean {
 
 /** Undefined for a position that is blank or outside Hong Kong. */
 export function toPosition(
-  latitude: string | number | undefined,
-  longitude: string | number | undefined,
+  latitude: string | number | null | undefined,
+  longitude: string | number | null | undefined,
 ): Coordinates | undefined {
   const [lat, lng] = [Number(latitude), Number(longitude)];
   return isInBounds('lat', lat) && isInBounds('lng', lng) ? { lat, lng } : undefined;
@@ -30,10 +32,12 @@ export function createFeaturesSchema<Properties>(
   propertiesSchema: z.ZodType<Properties>,
 ): z.ZodType<PointFeature<Properties>[]> {
   const featureSchema = z.object({
-    geometry: z.object({ coordinates: z.array(z.number()) }).nullable(),
+    geometry: z
+      .object({ coordinates: z.array(z.union([z.number(), z.string(), z.null()])) })
+      .nullable(),
     properties: propertiesSchema,
   });
-  return z.object({ features: z.array(featureSchema) }).transform(({ features }) =>
+  return z.object({ features: createRowsSchema(featureSchema) }).transform(({ features }) =>
     features.map(({ geometry, properties }) => ({
       position: toPosition(geometry?.coordinates[1], geometry?.coordinates[0]),
       properties,

@@ -6,6 +6,7 @@ import type { Bilingual } from '@/core/contract/bilingual';
 export const LINE_BREAK_TAG = /<\/?br ?\/?>/gi;
 
 const MAX_FEED_TEXT_LENGTH = 5000;
+const MAX_PARSED_TEXT_LENGTH = 300;
 const BLANK_MARKER = /^(n\/a|n\.a\.?|\?+)$/i;
 const CONTROL_CHARACTER = /[^\P{Cc}\n\t]|\p{Cs}|[\u200b\ufeff]/gu;
 const RADICAL = /[\u2e80-\u2fdf]/g;
@@ -62,7 +63,7 @@ export function createParsedSchema<Value>(
   expected: string,
 ): z.ZodType<Value, string> {
   return z.string().transform((text, context) => {
-    const value = parse(text.trim());
+    const value = text.length <= MAX_PARSED_TEXT_LENGTH ? parse(text.trim()) : null;
     if (value !== null) return value;
     context.addIssue(`expected ${expected}, found "${truncateText(text, 60)}"`);
     return z.NEVER;

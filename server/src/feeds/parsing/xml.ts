@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { ImportError } from '../../info/importError';
 import type { InputFile } from './inputFile';
+import { createRowsSchema } from './rows';
 import { LINE_BREAK_TAG, truncateText } from './text';
 
 const parser = new XMLParser({
@@ -51,6 +52,9 @@ export function parseXmlFile<Root extends string>(
 }
 
 /** An element that may occur any number of times. */
-export function repeatElement<Value>(schema: z.ZodType<Value>): z.ZodType<Value[]> {
-  return z.preprocess((value) => [value].flat(), z.array(schema)).default([]);
+export function repeatElement<Value>(
+  schema: z.ZodType<Value>,
+  maxCount?: number,
+): z.ZodType<Value[]> {
+  return z.preprocess((value) => [value].flat(), createRowsSchema(schema, maxCount)).default([]);
 }

@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS, toInstant } from '@/core/time';
+
 import { ImportError } from '../../info/importError';
 import type { Cell, Row } from './table';
 
@@ -6,6 +8,17 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const DATE_FIELD = /^(date|validFrom|validTo|priceMonth|.*At)$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})(?=[-/.]\d{2})/;
+/** A spreadsheet's count of days, as a cell shows it after losing its date format. */
+const SERIAL_DATE = /^[4-6]\d{4}([.,]\d+)?$/;
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+
+function formatSerialDate(text: string): string {
+  const days = Number(text.replace(',', '.'));
+  const wallClock = toInstant(
+    SERIAL_EPOCH_MS + Math.round((days * DAY_MS) / MINUTE_MS) * MINUTE_MS,
+  );
+  return wallClock.slice(0, (Number.isInteger(days) ? 'YYYY-MM-DD' : 'YYYY-MM-DDTHH:mm').length);
+}
 
 function getLeadingNumbers({ field, text }: Cell): [number, number] | undefined {
   const match = DATE_FIELD.test(field) ? YEAR_LAST_DATE.exec(text) : null;
@@ -18,12 +31,15 @@ function inferDateOrder(rows: Row[]): DateOrder | undefined {
   return pairs.some((pair) => pair && pair[1] > 12) ? 'mdy' : undefined;
 }
 
-/** Puts the day first in dates such as `1/2/2027`. Refuses them where nothing shows the order. */
-export function applyDateOrder(rows: Row[], givenOrder: DateOrder | undefined): Row[] {
+/** Writes serial dates out, and puts the day first in `1/2/2027` or refuses it as ambiguous. */
+export function normalizeDateCells(rows: Row[], givenOrder: DateOrder | undefined): Row[] {
   const order = givenOrder ?? inferDateOrder(rows);
   return rows.map(({ location, cells }) => ({
     location,
     cells: cells.map((cell) => {
+      if (DATE_FIELD.test(cell.field) && SERIAL_DATE.test(cell.text)) {
+        return { ...cell, text: formatSerialDate(cell.text) };
+      }
       const pair = getLeadingNumbers(cell);
       if (!pair || pair[0] === pair[1] || order === 'dmy') return cell;
       if (order === 'mdy') return { ...cell, text: cell.text.replace(YEAR_LAST_DATE, '$2/$1') };
