@@ -14,7 +14,7 @@ export const MAX_PUSH_BODY_LENGTH = 500;
 const RELAY_TIMEOUT_MS = 30 * SECOND_MS;
 const GORUSH_PLATFORMS: Record<PushPlatform, number> = { ios: 1, android: 2 };
 
-export interface Recipient {
+interface Recipient {
   token: string;
   platform: PushPlatform;
   locale: Locale;

@@ -28,14 +28,7 @@ export const FLIGHT_STATUSES = [
   'cancelled',
   'unknown',
 ] as const;
-export const QUEUE_LEVELS = [
-  'normal',
-  'busy',
-  'veryBusy',
-  'maintenance',
-  'closed',
-  'unknown',
-] as const;
+const QUEUE_LEVELS = ['normal', 'busy', 'veryBusy', 'maintenance', 'closed', 'unknown'] as const;
 /** `notice` is planned work or public transport news. `GET /info` never serves `cleared`. */
 export const TRAFFIC_STATUSES = ['incident', 'notice', 'cleared'] as const;
 

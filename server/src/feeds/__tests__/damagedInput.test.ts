@@ -39,7 +39,7 @@ function assertReadOrRefused(parse) {
 }
 
 for (const { name } of FEED_FORMATS) {
-  test(`${name} refuses a file that is cut off anywhere`, () => {
+  test(`${name} refuses a file that is cut off anywhere`, async () => {
     const [text, ...others] = textsByFormat[name];
     const property = fc.property(fraction, (position) => {
       assert.throws(
@@ -47,7 +47,7 @@ for (const { name } of FEED_FORMATS) {
         ImportError,
       );
     });
-    fc.assert(property, PARAMETERS);
+    await fc.assert(property, PARAMETERS);
   });
 
   test(`${name} refuses the files of every other format`, () => {
@@ -56,7 +56,7 @@ for (const { name } of FEED_FORMATS) {
     }
   });
 
-  test(`${name} reads or refuses a file with overwritten characters`, () => {
+  test(`${name} reads or refuses a file with overwritten characters`, async () => {
     const [text, ...others] = textsByFormat[name];
     const property = fc.property(
       fraction,
@@ -67,7 +67,7 @@ for (const { name } of FEED_FORMATS) {
         assertReadOrRefused(() => parseFeed(name, damaged, ...others));
       },
     );
-    fc.assert(property, PARAMETERS);
+    await fc.assert(property, PARAMETERS);
   });
 }
 
@@ -86,7 +86,7 @@ const cell = fc.oneof(
 );
 
 for (const kind of INFO_KINDS) {
-  test(`a ${kind} spreadsheet with arbitrary cells is read or refused`, () => {
+  test(`a ${kind} spreadsheet with arbitrary cells is read or refused`, async () => {
     const { fields, requiredFields } = CSV_LAYOUTS[kind];
     const property = fc.property(
       fc.subarray(fields, { maxLength: 3 }),
@@ -99,6 +99,6 @@ for (const kind of INFO_KINDS) {
         );
       },
     );
-    fc.assert(property, { ...PARAMETERS, numRuns: 300 });
+    await fc.assert(property, { ...PARAMETERS, numRuns: 300 });
   });
 }
