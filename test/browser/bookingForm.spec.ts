@@ -158,10 +158,30 @@ test('an edit keeps a cancellation that another phone made meanwhile', async ({
     .toMatchObject([{ status: 'cancelled', priceHkd: null, priceMode: 'none' }]);
 });
 
+async function saveHourlyPrice(phone) {
+  await phone.tapTab('Fares');
+  await phone.chooseOption('Ride-hail');
+  await phone.chooseOption('Hourly');
+  await phone.fillField('Hourly rate', '300');
+  await phone.fillField('Hours', '2');
+  await phone.tapButton('Save as booking price');
+}
+
+test('a calculated price is saved to a new booking', async ({ phone, account }) => {
+  await phone.signIn(account.email);
+  await saveHourlyPrice(phone);
+  await fillBookingForm(phone, addMinutesToNow(120));
+  await phone.tapButton('Save');
+  await expect
+    .poll(() => readServerBookings(account))
+    .toMatchObject([{ priceHkd: 600, priceMode: 'hourly' }]);
+});
+
 test('a calculated price is saved to an existing booking', async ({ phone, account }) => {
   await uploadBooking(account, { priceHkd: null, priceMode: 'none' });
   await phone.signIn(account.email);
-  await phone.openPath('/booking/choose?priceHkd=600&priceMode=hourly');
+  await phone.getByTestId('next-booking').waitFor();
+  await saveHourlyPrice(phone);
   await phone.getText(/\d · Ms Lee/).click();
   await phone.tapButton('Save');
   await expect

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../ports';
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** A group of notifications in Android's settings. iOS has no channels. */
-export interface NotificationChannel {
+interface NotificationChannel {
   id: string;
   name: string;
   isSilent?: boolean;
@@ -22,7 +22,7 @@ export interface LocalNotification {
   path: string;
 }
 
-export interface PendingNotification {
+interface PendingNotification {
   id: string;
   fireAt: Instant;
 }
