@@ -4,6 +4,7 @@ import { publishFareTables } from '@server/fares/fareTables';
 import { expect, test } from '../support/browser';
 import { buildFareTable, fetchLoggedFares, TARIFF_EXAMPLES } from '../support/fares';
 import { buildShift, buildVehicle } from '../support/records';
+import { addCodes } from '../support/walletPage';
 
 const TYPE_LABELS = { urbanTaxi: 'Urban', ntTaxi: 'NT', lantauTaxi: 'Lantau' };
 
@@ -75,6 +76,20 @@ test('a double tap on a method logs the estimate once', async ({ phone, account 
   await phone.getButton('Log as Octopus').dblclick();
   await expect(phone.getText('Logged HK$60.5 · Octopus')).toBeVisible();
   await expect.poll(() => fetchLoggedFares(account)).toEqual([[60.5, 'octopus']]);
+});
+
+test('the QR key logs the estimate and shows the code with the amount', async ({
+  phone,
+  account,
+}) => {
+  await openFaresOnShift(phone, account);
+  await phone.tapTab('Home');
+  await addCodes(phone, 'fps');
+  await phone.tapTab('Fares');
+  await phone.fillField('Distance', '5');
+  await phone.tapButton('Log as QR');
+  await expect(phone.getByTestId('amount-due')).toHaveText('HK$60.5');
+  await expect.poll(() => fetchLoggedFares(account)).toEqual([[60.5, 'qr']]);
 });
 
 test('Undo removes the fare and brings the form back', async ({ phone, account }) => {

@@ -81,11 +81,12 @@ test('leaving the app without background permission pauses and warns', async ({ 
   await expect(phone.getByTestId('gps-distance')).toHaveText('4.0 km');
 });
 
-test('after a restart the trip is offered for resuming', async ({ phone }) => {
+test('after a restart Home offers to resume the trip', async ({ phone }) => {
   await emitFixes(phone, SAMPLE_DRIVES['Mong Kok to Admiralty']());
   await phone.tapButton('Add $50');
   await expect(phone.getButton('Stop')).toBeEnabled();
-  await phone.openPath('/fares');
+  await phone.openPath();
+  await phone.getText('Resume GPS fare?').click();
   await phone.tapButton('Resume trip');
   await phone.getButton('Stop').waitFor();
   await emitFixes(phone, TUNNEL_TRACE);

@@ -8,7 +8,7 @@ export const MAX_WAITING_MIN = 180;
 export const MAX_HIRE_HOURS = 72;
 export const MAX_TOLLS_HKD = 9999;
 
-export type RangeProblem = 'distanceRange' | 'waitingRange' | 'hoursRange';
+type RangeProblem = 'distanceRange' | 'waitingRange' | 'hoursRange';
 export type ParsedInput = Parsed<number, DecimalProblem | RangeProblem>;
 
 function parseInRange(text: string, limits: DecimalLimits, problem: RangeProblem): ParsedInput {

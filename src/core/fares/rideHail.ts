@@ -31,7 +31,7 @@ export interface RideHailDraft extends RideHailRates {
 
 export type RideHailField = Exclude<keyof RideHailDraft, 'mode'>;
 
-export interface RideHailPrice {
+interface RideHailPrice {
   baseHkd: number;
   /** The kilometres or hours charged. */
   quantity: number;

@@ -3,7 +3,7 @@ import { SECOND_MS } from '../time';
 
 const MPS_PER_KMH = 1 / 3.6;
 
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 export const MAX_SPEED_MPS = 150 * MPS_PER_KMH;
 export const WAITING_SPEED_MPS = 5 * MPS_PER_KMH;
 

@@ -19,7 +19,7 @@ import { startTracking } from './tracking';
 /** The most driving that a killed app can lose. */
 const CHECKPOINT_INTERVAL_MS = 3 * SECOND_MS;
 
-export interface GpsTripState {
+interface GpsTripState {
   trip: Trip | null;
   /** False for a trip that is not stopped means that the app was closed during it. */
   isTracking: boolean;

@@ -4,7 +4,7 @@ import type { ReadableState } from '@/db/storedValue';
 
 import type { FarePorts, LocationPermission, LocationRestriction } from './ports';
 
-export interface LocationAccessState {
+interface LocationAccessState {
   /** Why tracking cannot start. Null also while the driver has not been asked. */
   obstacle: 'denied' | LocationRestriction | null;
   /** Null until the foreground permission is granted, which both systems want first. */

@@ -11,7 +11,7 @@ export type LocationRestriction = 'servicesOff' | 'approximate';
 export type FixListener = (fix: Fix) => void;
 
 /** The text of Android's foreground service notification. */
-export interface TrackingNotification {
+interface TrackingNotification {
   title: string;
   body: string;
 }
