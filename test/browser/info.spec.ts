@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { CARD_KINDS } from '@/core/contract/info';
-import { HOUR_MS, MINUTE_MS, toInstant } from '@/core/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, toInstant } from '@/core/time';
 import { BUNDLED_TUNNELS } from '@/core/tunnels/bundled';
 
 import { expect, test } from '../support/browser';
@@ -29,6 +29,17 @@ async function openList(phone, account, kind) {
   await phone.tapTab('Info');
   await phone.getByTestId(`card-${kind}`).click();
   return phone.getByTestId('info-item');
+}
+
+/** FlashList recycles its rows, so after a new sort the DOM order is not the order on screen. */
+async function expectScreenOrder(items, expectedTexts) {
+  const readTexts = () =>
+    items.evaluateAll((rows) =>
+      rows
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((row) => row.textContent),
+    );
+  await expect.poll(readTexts).toEqual(expectedTexts.map((text) => expect.stringContaining(text)));
 }
 
 test('with the API up and one feed dead, only its card is stale', async ({
@@ -60,7 +71,7 @@ test('the visible hub shows a new incident after five minutes', async ({
   await expect(phone.getByTestId('card-traffic')).toContainText('1 incidentLung Cheung Road');
 });
 
-test('a list with no copy says that it failed, and loads when the network returns', async ({
+test('a list with no copy says that it failed, and loads on Refresh', async ({
   phone,
   server,
   account,
@@ -91,7 +102,18 @@ test('toilets are listed by distance with location permission', async ({
 }) => {
   await publishItems(server, 'toilet', TOILETS);
   const items = await openList(await openPhone(IN_MONG_KOK), account, 'toilet');
-  await expect(items).toHaveText([/^Portland Street220 m/, /^Apliu Street1.2 km/, /4.7 km/]);
+  await expectScreenOrder(items, ['Portland Street220 m', 'Apliu Street1.2 km', '4.7 km']);
+});
+
+test('toilets are sorted again when the driver moves', async ({ openPhone, server, account }) => {
+  await publishItems(server, 'toilet', TOILETS);
+  const phone = await openPhone(IN_MONG_KOK);
+  await phone.page.clock.install();
+  const items = await openList(phone, account, 'toilet');
+  await expectScreenOrder(items, ['220 m', '1.2 km', '4.7 km']);
+  await phone.page.context().setGeolocation({ latitude: 22.278, longitude: 114.169 });
+  await phone.page.clock.fastForward(15 * SECOND_MS);
+  await expectScreenOrder(items, ['灣仔道公廁110 m', 'Portland Street', 'Apliu Street']);
 });
 
 test('toilets are filtered by open now and by text in the other language', async ({

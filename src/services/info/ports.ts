@@ -20,7 +20,7 @@ export interface Push {
   addAlertListener(listener: (message: AlertMessage) => void): Unsubscribe;
 }
 
-export interface MapPin extends Coordinates {
+interface MapPin extends Coordinates {
   id: string;
   title: string;
 }

@@ -9,7 +9,7 @@ import { Glyph } from '@/ui/components/Glyph';
 import { Inline } from '@/ui/components/Inline';
 import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
-import { corner, gap, usePalette } from '@/ui/theme';
+import { corner, gap, useIsLargeText, usePalette } from '@/ui/theme';
 
 import { KIND_ICONS } from '../kindIcons';
 import { UpdatedLine } from '../UpdatedLine';
@@ -29,6 +29,7 @@ export function HubCard(props: PropsWithChildren<HubCardProps>): ReactElement {
   const { info, title, aside, headline, isCaution, children } = props;
   const { t } = useTranslation();
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const color = isCaution ? 'caution' : 'ink';
   return (
     <Tappable
@@ -49,7 +50,7 @@ export function HubCard(props: PropsWithChildren<HubCardProps>): ReactElement {
         {info.status === 'ready' ? (
           <>
             {headline ? (
-              <Typography color={color} numberOfLines={3}>
+              <Typography color={color} numberOfLines={isLargeText ? undefined : 3}>
                 {headline}
               </Typography>
             ) : null}

@@ -59,7 +59,11 @@ export function PlaceMapView<Item extends Place>(props: PlaceMapViewProps<Item>)
           onCenterChange={setCenter}
         />
       </View>
-      {selectedPlace && <ScrollView style={styles.card}>{renderPlace(selectedPlace)}</ScrollView>}
+      {selectedPlace && (
+        <ScrollView tabIndex={0} style={styles.card}>
+          {renderPlace(selectedPlace)}
+        </ScrollView>
+      )}
     </View>
   );
 }

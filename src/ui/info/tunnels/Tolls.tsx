@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NO_TOLLS, sumTolls } from '@/core/fares/tolls';
 import { isFreeTunnel, quotePrivateCarToll, type TollQuote } from '@/core/info/tolls';
-import { formatAmount, sumHkd } from '@/core/money';
+import { formatAmount } from '@/core/money';
 import type { Tunnel } from '@/core/tunnels/tunnel';
 import { useTunnels } from '@/hooks/useTunnels';
 import { FigureLine } from '@/ui/components/FigureLine';
@@ -24,16 +25,15 @@ function TaxiToll({ tunnel }: { tunnel: Tunnel }): ReactElement {
   const { t } = useTranslation();
   const { localize } = useInfoFormats();
   const { taxiTollHkd, isHarbourCrossing } = tunnel;
-  const toll = formatDollars(taxiTollHkd);
+  const total = formatDollars(sumTolls({ ...NO_TOLLS, tunnelIds: [tunnel.id] }, [tunnel]));
   return (
-    <ItemCard title={localize(tunnel.name)} figure={toll}>
+    <ItemCard title={localize(tunnel.name)} figure={formatDollars(taxiTollHkd)}>
       {taxiTollHkd > 0 && (
         <Typography color="quiet">
-          {isHarbourCrossing
-            ? t('tunnelInfo.passengerPaysWithReturn', {
-                total: formatDollars(sumHkd([taxiTollHkd, taxiTollHkd])),
-              })
-            : t('tunnelInfo.passengerPays', { total: toll })}
+          {t(
+            isHarbourCrossing ? 'tunnelInfo.passengerPaysWithReturn' : 'tunnelInfo.passengerPays',
+            { total },
+          )}
         </Typography>
       )}
       <DetailLine parts={[localize(tunnel.note)]} />
