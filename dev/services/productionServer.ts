@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 type Settings = Record<string, string>;
 
-export interface ServerProcess {
+interface ServerProcess {
   child: ChildProcess;
   readLog(): string;
   /** Resolves to the exit code. */

@@ -32,12 +32,12 @@ export interface Network {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-export interface AppLifecycle {
+interface AppLifecycle {
   isActive(): boolean;
   subscribe(listener: (isActive: boolean) => void): Unsubscribe;
 }
 
-export interface Haptics {
+interface Haptics {
   signalKeyPress(): void;
   signalSuccess(): void;
 }

@@ -12,7 +12,7 @@ export interface RateLimit {
   windowMs: number;
 }
 
-export function toCounterKey(limit: RateLimit, subject: string): string {
+function toCounterKey(limit: RateLimit, subject: string): string {
   return `${limit.name}:${subject}`;
 }
 

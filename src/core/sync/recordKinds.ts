@@ -23,7 +23,7 @@ interface RecordRules<Value> {
 }
 
 /** An account has one profile, which has no id of its own. */
-export const PROFILE_ID = 'own';
+const PROFILE_ID = 'own';
 
 export const RECORD_RULES: { [Kind in RecordKind]: RecordRules<RecordByKind[Kind]> } = {
   profile: {

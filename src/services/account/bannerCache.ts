@@ -3,7 +3,7 @@ import { HOUR_MS } from '@/core/time';
 import { openStoredValue, type ReadableState } from '@/db/storedValue';
 
 import type { DriverContext } from '../context';
-import { createPoller } from '../info/poller';
+import { createPoller } from '../poller';
 
 const FETCH_INTERVAL_MS = HOUR_MS;
 

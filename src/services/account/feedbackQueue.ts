@@ -7,7 +7,7 @@ import { HOUR_MS, toInstant } from '@/core/time';
 import { openStoredValue, type ReadableState } from '@/db/storedValue';
 
 import type { DriverContext } from '../context';
-import { createPoller } from '../info/poller';
+import { createPoller } from '../poller';
 
 /** The messages that the server has not acknowledged yet, oldest first. */
 export interface FeedbackQueue extends ReadableState<Feedback[]> {

@@ -7,7 +7,7 @@ import { HOUR_MS } from '@/core/time';
 import { openStoredValue, type ReadableState } from '@/db/storedValue';
 
 import type { DriverContext } from '../context';
-import { createPoller } from '../info/poller';
+import { createPoller } from '../poller';
 
 /** A phone in a dashboard mount can go for days with no launch or resume. */
 const CHECK_INTERVAL_MS = HOUR_MS;

@@ -18,7 +18,7 @@ export type Failure =
 
 export type Reply<Value> = { kind: 'ok'; value: Value } | Failure;
 
-export interface BackendRequest<Value> {
+interface BackendRequest<Value> {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   query?: Record<string, string | number | undefined>;

@@ -10,7 +10,7 @@ import { getFormats } from '@/i18n/formats';
 
 import type { DriverContext } from '../context';
 import type { InfoSettings } from './infoSettings';
-import { createPoller, type Poller } from './poller';
+import { createPoller, type Poller } from '../poller';
 import type { AlertMessage } from './ports';
 import { createPushRegistration } from './pushRegistration';
 

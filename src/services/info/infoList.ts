@@ -7,7 +7,7 @@ import { createTaskQueue } from '@/db/taskQueue';
 
 import type { DriverContext } from '../context';
 import { createListCache, type ListHeader } from './listCache';
-import { createPoller, type Poller } from './poller';
+import { createPoller, type Poller } from '../poller';
 
 interface InfoListState {
   /** Null until a copy has been read or fetched. */

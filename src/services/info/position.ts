@@ -6,7 +6,7 @@ import type { ReadableState } from '@/db/storedValue';
 
 import type { LocationPermission } from '../fares/ports';
 import type { DevicePorts } from '../ports';
-import { createPoller, type Poller } from './poller';
+import { createPoller, type Poller } from '../poller';
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 

@@ -5,7 +5,7 @@ import type { StoredValue } from '@/db/storedValue';
 
 import type { DriverContext } from '../context';
 import type { InfoSettings } from './infoSettings';
-import { createPoller, type Poller } from './poller';
+import { createPoller, type Poller } from '../poller';
 
 /** The system can replace a token, and the server can lose one in a restore. */
 const RENEWAL_INTERVAL_MS = HOUR_MS;

@@ -9,7 +9,7 @@ import type { PhoneContext } from '../context';
 import { eraseDriverData, openDriver, type Driver } from '../driver';
 import { openAccountRegistry, type Account } from './accountRegistry';
 
-export interface SessionState {
+interface SessionState {
   account: Account | null;
   driver: Driver | null;
   /** The driver chose to go on with this phone's records after the session expired. */

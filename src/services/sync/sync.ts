@@ -15,7 +15,7 @@ const POLL_INTERVAL_MS = MINUTE_MS;
 /** Lets the screen draw a saved fare before its upload is prepared. */
 const UPLOAD_DELAY_MS = 200;
 
-export interface UploadState {
+interface UploadState {
   isSyncing: boolean;
   /** True until this phone has downloaded the whole account once. */
   isRestoring: boolean;

@@ -1,5 +1,5 @@
-import type { DevicePorts, Unsubscribe } from '../ports';
-import { getRetryDelayMs } from '../sync/backoff';
+import type { DevicePorts, Unsubscribe } from './ports';
+import { getRetryDelayMs } from './sync/backoff';
 
 export interface Poller {
   /** Runs the task now, or joins the run in progress. Never rejects. */
