@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 
 import { buildAccountRoutes } from './account/routes';
 import { buildAlertRoutes } from './alerts/routes';
@@ -8,6 +7,7 @@ import { buildAppleRoutes } from './apple/routes';
 import { buildSessionRoutes, buildSignInRoutes } from './auth/routes';
 import { requireSession } from './auth/sessions';
 import { buildFareRoutes } from './fares/routes';
+import { limitBodySize } from './http/bodySize';
 import { ApiError, createErrorHandler } from './http/errors';
 import { logRequests } from './http/requestLog';
 import { buildInfoRoutes } from './info/routes';
@@ -15,22 +15,12 @@ import { limitSessionRequests } from './limits/sessionRequests';
 import type { ApiParts } from './parts';
 import { buildRecordRoutes } from './records/routes';
 
-const MAX_BODY_BYTES = 512 * 1024;
-
 export function buildApi(parts: ApiParts): Hono {
   const api = new Hono();
   api.onError(createErrorHandler(parts.logger));
   api.notFound((context) => context.json({ error: 'not_found' }, 404));
   api.use(logRequests(parts.logger));
-  api.on(
-    ['POST', 'PUT'],
-    '*',
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      // The rest of the body stays unread, so the connection cannot carry another request.
-      onError: (context) => context.json({ error: 'body_too_large' }, 413, { Connection: 'close' }),
-    }),
-  );
+  api.on(['POST', 'PUT'], '*', limitBodySize);
 
   api.get('/health', async (context) => {
     await parts.database.execute(sql`select 1`).catch(() => {

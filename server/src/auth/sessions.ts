@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 
@@ -57,6 +58,7 @@ export async function revokeSession({ database, now }: ApiParts, tokenHash: stri
 export function requireSession({ database, now }: ApiParts): MiddlewareHandler<SignedInEnv> {
   const sessionQuery = database
     .select({
+      tokenHash: sessions.tokenHash,
       userId: sessions.userId,
       expiresAt: sessions.expiresAt,
       revokedAt: sessions.revokedAt,
@@ -66,14 +68,26 @@ export function requireSession({ database, now }: ApiParts): MiddlewareHandler<S
     .from(sessions)
     .leftJoin(users, eq(users.id, sessions.userId))
     .crossJoin(databaseEpoch)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    // The subquery hides the array's length, so PostgreSQL plans the statement only once.
+    .where(
+      sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`,
+    )
+    .prepare('find_sessions');
+  // Requests that arrive in one turn of the event loop share a query. Nothing is cached.
+  const sessionLoader = new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await sessionQuery.execute({ tokenHashes });
+      const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+      return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   return async (context, next) => {
     const token = context.req.header('authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     if (!token) throw new ApiError(401, 'unauthorized');
     const tokenHash = hashToken(token);
-    const [row] = await sessionQuery.execute({ tokenHash });
+    const row = await sessionLoader.load(tokenHash);
     const remainingMs = row ? toMillis(row.expiresAt) - now() : 0;
     if (!row || remainingMs <= 0) throw new ApiError(401, 'unauthorized');
 

@@ -1,5 +1,5 @@
 import { Hono, type Handler } from 'hono';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { bookingRecordSchema } from '@/core/contract/booking';
 import { changesQuerySchema } from '@/core/contract/changes';
@@ -28,8 +28,9 @@ export function buildRecordRoutes({ database, now }: ApiParts): Hono<SignedInEnv
     capStamps: (record: Value, limit: Instant) => Value,
     save: (session: SessionInfo, record: Value) => Promise<Value>,
   ): Handler<SignedInEnv> {
+    const compiledSchema = z.compile(schema);
     return async (context) => {
-      const record = await readJsonBody(context, schema);
+      const record = await readJsonBody(context, compiledSchema);
       if ('id' in record && record.id !== context.req.param('id')?.toLowerCase()) {
         throw new ApiError(422, 'id_mismatch', ['id']);
       }

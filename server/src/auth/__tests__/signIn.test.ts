@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from '@/core/time';
 
 import { buildProfile } from '../../../../test/support/records';
 import { generateEmail, startTestServer } from '../../../../test/support/server';
+import { buildApi } from '../../api';
 
 let server, email;
 before(async () => (server = await startTestServer()));
@@ -110,4 +111,21 @@ test('the log of a failed request holds no code, token, address or content', asy
   for (const secret of [email, client.token, 'Secret Name'])
     assert.ok(!log.includes(secret), secret);
   assert.doesNotMatch(log, new RegExp(`\\b${server.readCode(email)}\\b`));
+});
+
+test('simultaneous requests are each answered for their own token', async () => {
+  const [first, second] = [await server.signIn(), await server.signIn()];
+  await first.put('/profile', buildProfile({ displayName: 'First' }));
+  await second.put('/profile', buildProfile({ displayName: 'Second' }));
+  const tokens = [second.token, 'unknown', first.token, second.token];
+  const api = buildApi(server.parts);
+  const names = await Promise.all(
+    tokens.map(async (token) => {
+      const response = await api.request('/changes', {
+        headers: { authorization: `Bearer ${token}` },
+      });
+      return (await response.json()).profile?.displayName;
+    }),
+  );
+  assert.deepEqual(names, ['Second', undefined, 'First', 'Second']);
 });

@@ -149,3 +149,13 @@ test('an oversized body is a 413', async () => {
     body: { error: 'body_too_large' },
   });
 });
+
+test('an oversized chunked body is a 413', async () => {
+  const response = await fetch(`${server.apiUrl}/profile`, {
+    method: 'PUT',
+    headers: { authorization: `Bearer ${client.token}` },
+    body: new Blob(['x'.repeat(530_000)]).stream(),
+    duplex: 'half',
+  });
+  assert.equal(response.status, 413);
+});
