@@ -7,15 +7,18 @@ export function createClosableStorage(
 ): KeyValueStorage & { close(): Promise<void> } {
   const enqueue = createTaskQueue();
   let isClosed = false;
+
+  async function writeWhileOpen(write: () => Promise<void>): Promise<void> {
+    if (!isClosed) await enqueue(write);
+  }
+
   return {
     getItem: (key) => storage.getItem(key),
     getMany: (keys) => storage.getMany(keys),
     getAllKeys: () => storage.getAllKeys(),
-    removeMany: (keys) => storage.removeMany(keys),
-    clear: () => storage.clear(),
-    async setMany(entries) {
-      if (!isClosed) await enqueue(() => storage.setMany(entries));
-    },
+    setMany: (entries) => writeWhileOpen(() => storage.setMany(entries)),
+    removeMany: (keys) => writeWhileOpen(() => storage.removeMany(keys)),
+    clear: () => writeWhileOpen(() => storage.clear()),
     close() {
       isClosed = true;
       return enqueue(() => Promise.resolve());

@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
-import { isLiveBooking } from '@/core/contract/booking';
-import { isOpenShift } from '@/core/shifts/openShifts';
 import { RECORD_RULES, type RecordByKind, type RecordKind } from '@/core/sync/recordKinds';
-import { DAY_MS, toMillis } from '@/core/time';
 
 const UPLOAD_MARKS = ['pending', 'uploaded', 'refused'] as const;
 export type UploadMark = (typeof UPLOAD_MARKS)[number];
@@ -19,12 +16,15 @@ export type Entry = { [Kind in RecordKind]: EntryOf<Kind> }[RecordKind];
 
 const upload = z.enum(UPLOAD_MARKS);
 
-export const entrySchema: z.ZodType<Entry> = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('profile'), record: RECORD_RULES.profile.schema, upload }),
-  z.object({ kind: z.literal('vehicle'), record: RECORD_RULES.vehicle.schema, upload }),
-  z.object({ kind: z.literal('shift'), record: RECORD_RULES.shift.schema, upload }),
-  z.object({ kind: z.literal('booking'), record: RECORD_RULES.booking.schema, upload }),
-]);
+/** Compiled, because the history load parses every record. */
+export const entrySchema: z.ZodType<Entry> = z.compile(
+  z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('profile'), record: RECORD_RULES.profile.schema, upload }),
+    z.object({ kind: z.literal('vehicle'), record: RECORD_RULES.vehicle.schema, upload }),
+    z.object({ kind: z.literal('shift'), record: RECORD_RULES.shift.schema, upload }),
+    z.object({ kind: z.literal('booking'), record: RECORD_RULES.booking.schema, upload }),
+  ]),
+);
 
 export function toRecordKey(kind: RecordKind, id: string): string {
   return `${kind}:${id}`;
@@ -39,20 +39,4 @@ export function getEntryKey<Kind extends RecordKind>({
 
 export function isRecordKey(key: string): boolean {
   return /^(profile|vehicle|shift|booking):/.test(key);
-}
-
-/** Shifts that started within this span, which covers this month and the last, load at launch. */
-export const LAUNCH_WINDOW_MS = 63 * DAY_MS;
-
-export function isNeededAtLaunch(entry: Entry, now: number): boolean {
-  switch (entry.kind) {
-    case 'profile':
-      return true;
-    case 'vehicle':
-      return entry.record.deletedAt === null;
-    case 'shift':
-      return isOpenShift(entry.record) || toMillis(entry.record.startAt) > now - LAUNCH_WINDOW_MS;
-    case 'booking':
-      return isLiveBooking(entry.record) && toMillis(entry.record.pickupAt) > now - 2 * DAY_MS;
-  }
 }

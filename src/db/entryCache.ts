@@ -1,5 +1,4 @@
 import isEqual from 'fast-deep-equal';
-import { z } from 'zod';
 
 import {
   CHECKPOINT_KEY,
@@ -7,13 +6,11 @@ import {
   INITIAL_CHECKPOINT,
   type Checkpoint,
 } from './checkpoint';
-import { entrySchema, isNeededAtLaunch, isRecordKey, type Entry } from './entries';
+import { entrySchema, isRecordKey, type Entry } from './entries';
 import { getMonthMarkerKey } from './historyOrder';
 import { MAX_KEYS_PER_CALL, splitIntoBatches, type KeyValueStorage } from './keyValueStorage';
+import { LAUNCH_INDEX_KEY, readLaunchIndex, updateLaunchIndex } from './launchIndex';
 import { decodeStoredText, quarantineValue, readOrQuarantine } from './quarantine';
-
-/** Lists the records that the first screen needs, so that launch does not scan the history. */
-const LAUNCH_INDEX_KEY = 'launchIndex';
 
 /** The in-memory copy of an account's stored records. Callers serialise `load` and `write`. */
 export interface EntryCache {
@@ -39,7 +36,7 @@ export async function openEntryCache({
   const entries = new Map<string, Entry>();
   let checkpoint =
     (await readOrQuarantine(storage, CHECKPOINT_KEY, checkpointSchema)) ?? INITIAL_CHECKPOINT;
-  let launchIndex = await readOrQuarantine(storage, LAUNCH_INDEX_KEY, z.array(z.string()));
+  let launchIndex = await readLaunchIndex(storage, now());
 
   function cacheEntry(key: string, entry: Entry): void {
     entries.set(key, entry);
@@ -48,7 +45,7 @@ export async function openEntryCache({
 
   async function quarantineRecord(key: string, text: string): Promise<void> {
     // A download from cursor 0 brings back the server's copy of the record.
-    const rewound = { ...checkpoint, cursor: 0 };
+    const rewound = { ...checkpoint, cursor: 0, isRestored: false };
     await storage.setMany({ [CHECKPOINT_KEY]: JSON.stringify(rewound) });
     checkpoint = rewound;
     await quarantineValue(storage, key, text);
@@ -66,29 +63,21 @@ export async function openEntryCache({
     }
   }
 
-  function buildLaunchIndex(changed: ReadonlyMap<string, Entry>): string[] {
-    const candidates = new Set([...(launchIndex ?? entries.keys()), ...changed.keys()]);
-    return [...candidates].filter((key) => {
-      const entry = changed.get(key) ?? entries.get(key);
-      return entry !== undefined && isNeededAtLaunch(entry, now());
-    });
-  }
-
-  await load(launchIndex ?? (await storage.getAllKeys()).filter(isRecordKey));
+  await load(launchIndex?.keys ?? (await storage.getAllKeys()).filter(isRecordKey));
 
   return {
     entries,
     getCheckpoint: () => checkpoint,
     load,
     async write(changed, nextCheckpoint) {
-      const nextIndex = buildLaunchIndex(changed);
+      const nextIndex = updateLaunchIndex(launchIndex, entries, changed, now());
       const values: Record<string, string> = {};
       for (const [key, entry] of changed) {
         values[key] = JSON.stringify(entry);
         const markerKey = getMonthMarkerKey(entry);
         if (markerKey && markerKey !== getMonthMarkerKey(entries.get(key))) values[markerKey] = '';
       }
-      if (!isEqual(nextIndex, launchIndex)) values[LAUNCH_INDEX_KEY] = JSON.stringify(nextIndex);
+      if (nextIndex !== launchIndex) values[LAUNCH_INDEX_KEY] = JSON.stringify(nextIndex);
       if (!isEqual(nextCheckpoint, checkpoint))
         values[CHECKPOINT_KEY] = JSON.stringify(nextCheckpoint);
       if (Object.keys(values).length > 0) await storage.setMany(values);

@@ -1,10 +1,13 @@
 import type { z } from 'zod';
 
-import type { KeyValueStorage } from './keyValueStorage';
+import { isRecordKey } from './entries';
+import { MAX_KEYS_PER_CALL, splitIntoBatches, type KeyValueStorage } from './keyValueStorage';
 
 const QUARANTINE_PREFIX = 'unreadable:';
+/** Before a quarantine key, marks that the driver has seen its report. */
+const DISMISSED_PREFIX = 'dismissed:';
 
-export function isQuarantineKey(key: string): boolean {
+function isQuarantineKey(key: string): boolean {
   return key.startsWith(QUARANTINE_PREFIX);
 }
 
@@ -26,6 +29,22 @@ export async function quarantineValue(
   const sequence = (await storage.getAllKeys()).filter(isQuarantineKey).length;
   await storage.setMany({ [`${QUARANTINE_PREFIX}${sequence}:${key}`]: text });
   await storage.removeMany([key]);
+}
+
+/** The quarantine keys of records whose report the driver has not dismissed. */
+export async function listUnreadableRecords(storage: KeyValueStorage): Promise<string[]> {
+  const allKeys = await storage.getAllKeys();
+  const dismissedKeys = new Set(allKeys.filter((key) => key.startsWith(DISMISSED_PREFIX)));
+  return allKeys.filter(isQuarantineKey).filter((key) => {
+    const originalKey = key.slice(key.indexOf(':', QUARANTINE_PREFIX.length) + 1);
+    return isRecordKey(originalKey) && !dismissedKeys.has(DISMISSED_PREFIX + key);
+  });
+}
+
+export async function dismissUnreadableRecords(storage: KeyValueStorage): Promise<void> {
+  for (const keys of splitIntoBatches(await listUnreadableRecords(storage), MAX_KEYS_PER_CALL)) {
+    await storage.setMany(Object.fromEntries(keys.map((key) => [DISMISSED_PREFIX + key, ''])));
+  }
 }
 
 /** Returns undefined for an absent value, and for an unreadable one once it is quarantined. */

@@ -23,6 +23,7 @@ export interface RecordState {
   history: 'loading' | 'loaded' | 'failed';
   /** `shifts` holds every shift that started at or after this time. */
   completeSince: number;
+  /** Quarantined records whose report is not dismissed. Known once the history is loaded. */
   unreadableCount: number;
 }
 

@@ -4,19 +4,13 @@ import { RECORD_RULES, type RecordByKind, type RecordKind } from '@/core/sync/re
 import { ensureAfter, type Instant } from '@/core/time';
 
 import type { Checkpoint } from './checkpoint';
-import {
-  getEntryKey,
-  LAUNCH_WINDOW_MS,
-  toRecordKey,
-  type Entry,
-  type EntryOf,
-  type UploadMark,
-} from './entries';
+import { getEntryKey, toRecordKey, type Entry, type EntryOf, type UploadMark } from './entries';
 import { openEntryCache } from './entryCache';
 import { upgradeFormat } from './formatUpgrades';
 import { orderHistory } from './historyOrder';
 import { splitIntoBatches, type KeyValueStorage } from './keyValueStorage';
-import { isQuarantineKey } from './quarantine';
+import { LAUNCH_WINDOW_MS } from './launchIndex';
+import { dismissUnreadableRecords, listUnreadableRecords } from './quarantine';
 import { applyEntries, EMPTY_RECORD_STATE, type RecordState } from './recordState';
 import type { ReadableState } from './storedValue';
 import { createTaskQueue } from './taskQueue';
@@ -45,6 +39,8 @@ export interface RecordStore extends ReadableState<RecordState> {
   transact<Result>(change: (transaction: RecordTransaction) => Promise<Result>): Promise<Result>;
   /** Loads the records that launch left out. A call after a failure tries again. */
   loadHistory(): Promise<void>;
+  /** Sets `unreadableCount` to 0. The quarantined values stay on disk. */
+  dismissUnreadable(): Promise<void>;
   /** Every loaded record, tombstones included. */
   listEntries(): Entry[];
   getCheckpoint(): Checkpoint;
@@ -124,7 +120,7 @@ export async function openRecordStore(
           await enqueueWhileOpen(() => cache.load(batch.map((item) => item.key)));
         }
       }
-      const unreadableCount = (await storage.getAllKeys()).filter(isQuarantineKey).length;
+      const unreadableCount = (await listUnreadableRecords(storage)).length;
       publishEntries();
       setState({ history: 'loaded', completeSince: -Infinity, unreadableCount });
     } catch (error) {
@@ -147,6 +143,11 @@ export async function openRecordStore(
         return result;
       }),
     loadHistory: () => (historyLoad ??= readHistory()),
+    dismissUnreadable: () =>
+      enqueueWhileOpen(async () => {
+        await dismissUnreadableRecords(storage);
+        setState({ unreadableCount: 0 });
+      }),
     listEntries: () => [...cache.entries.values()],
     getCheckpoint: cache.getCheckpoint,
     close: () =>

@@ -21,8 +21,8 @@ async function requireBooking(transaction: RecordTransaction, id: string): Promi
 export function createBookingRepository({ records, now }: RepositoryParts): BookingRepository {
   return {
     create: (id, details) =>
-      records.transact(async ({ put, createStamp }) => {
-        const updatedAt = createStamp();
+      records.transact(async ({ get, put, createStamp }) => {
+        const updatedAt = createStamp((await get('booking', id))?.record.updatedAt);
         put('booking', {
           ...details,
           id,

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { CHECKPOINT_KEY } from '@/db/checkpoint';
 import { createClosableStorage } from '@/db/closableStorage';
 import type { KeyValueStorage } from '@/db/keyValueStorage';
 import { openRecordStore, type RecordStore } from '@/db/recordStore';
@@ -13,23 +14,27 @@ import { openBooksServices, type BooksServices } from './books';
 import { openFareServices, type FareServices } from './fares';
 import { openInfoServices, type InfoServices } from './info';
 import { eraseWallet, openWalletServices, type WalletServices } from './wallet';
+import { createPortScope } from './portScope';
 import type { DevicePorts } from './ports';
 import { createSync, type Sync } from './sync/sync';
 
 /** Lets the first screen draw before older records are parsed. */
 const HISTORY_LOAD_DELAY_MS = 1000;
 
-/** The services of one signed-in account. */
-export interface Driver {
-  records: RecordStore;
-  logbook: Logbook;
-  sync: Sync;
+interface Features {
   account: AccountServices;
   bookings: BookingServices;
   books: BooksServices;
   fares: FareServices;
   info: InfoServices;
   wallet: WalletServices;
+}
+
+/** The services of one signed-in account. */
+export interface Driver extends Features {
+  records: RecordStore;
+  logbook: Logbook;
+  sync: Sync;
   /** The amount typed on Home's keypad and not yet logged. */
   keypadText: StoreApi<string>;
   close(): Promise<void>;
@@ -37,6 +42,19 @@ export interface Driver {
 
 function openAccountStorage(ports: DevicePorts, storeId: string): KeyValueStorage {
   return ports.openStorage(`account-${storeId}`);
+}
+
+async function openFeatures(context: DriverContext): Promise<Features> {
+  const [account, books, fares, info, wallet] = await Promise.all([
+    openAccountServices(context),
+    openBooksServices(context),
+    openFareServices(context),
+    openInfoServices(context),
+    openWalletServices(context),
+  ]);
+  // Last, because stopping this one again would cancel the driver's reminders.
+  const bookings = await openBookingServices(context);
+  return { account, bookings, books, fares, info, wallet };
 }
 
 export async function openDriver(
@@ -48,17 +66,21 @@ export async function openDriver(
   const accountStorage = createClosableStorage(openAccountStorage(phone.ports, storeId));
   const records = await openRecordStore(accountStorage, clock.now);
   const logbook = openLogbook({ records, now: clock.now, uuid });
-  const context: DriverContext = { ...phone, storeId, accountStorage, records, logbook, backend };
+  const scope = createPortScope(phone.ports);
+  const { ports } = scope;
+  const context = { ...phone, ports, storeId, accountStorage, records, logbook, backend };
 
-  const [account, bookings, books, fares, info, wallet] = await Promise.all([
-    openAccountServices(context),
-    openBookingServices(context),
-    openBooksServices(context),
-    openFareServices(context),
-    openInfoServices(context),
-    openWalletServices(context),
-  ]);
-  const features = { account, bookings, books, fares, info, wallet };
+  async function closeContext(): Promise<void> {
+    scope.close();
+    await records.close();
+    await accountStorage.close();
+  }
+
+  const features = await openFeatures(context).catch(async (error: unknown) => {
+    // The features that did open must not run beside those of the next attempt.
+    await closeContext();
+    throw error;
+  });
 
   const sync = createSync(context);
   sync.start();
@@ -79,10 +101,14 @@ export async function openDriver(
       sync.stop();
       // One feature's failure must not keep the others running for a signed-out driver.
       await Promise.allSettled(Object.values(features).map((feature) => feature.close()));
-      await records.close();
-      await accountStorage.close();
+      await closeContext();
     },
   };
+}
+
+/** Makes the next sync upload and download every record. The driver must be closed first. */
+export function resetCheckpoint(ports: DevicePorts, storeId: string): Promise<void> {
+  return openAccountStorage(ports, storeId).removeMany([CHECKPOINT_KEY]);
 }
 
 /** Removes all that this phone holds for an account. Its driver must be closed first. */

@@ -6,7 +6,7 @@ import { DAY_MS, formatIsoDate, HOUR_MS } from '@/core/time';
 
 import { generateNightShift } from '../../dev/sample/nightShift';
 import { createSeededRandom } from '../../dev/sample/random';
-import { logFares, openTestPhone, waitUntil } from '../support/phone';
+import { logFares, openSignedInPhone, syncInTurn, waitUntil } from '../support/phone';
 import { buildVehicle, VEHICLE_DETAILS } from '../support/records';
 import { generateEmail, startTestServer } from '../support/server';
 
@@ -15,18 +15,8 @@ before(async () => (server = await startTestServer()));
 after(() => server.close());
 beforeEach(async () => {
   email = generateEmail();
-  phone = await openSignedInPhone();
+  phone = await openSignedInPhone(server, email);
 });
-
-async function openSignedInPhone() {
-  const newPhone = await openTestPhone(server);
-  await newPhone.signIn(email);
-  return newPhone;
-}
-
-async function syncInTurn(...phones) {
-  for (const current of phones) await current.syncNow();
-}
 
 const getTotals = ({ state }) => sumShifts(state.shifts, Date.now());
 
@@ -40,7 +30,7 @@ test('ten fares logged before a 401 upload once after the next sign-in', async (
   await logFares(phone, 10);
   await expireSession();
   await phone.signIn(email);
-  assert.equal(getTotals(await openSignedInPhone()).fareCount, 10);
+  assert.equal(getTotals(await openSignedInPhone(server, email)).fareCount, 10);
 });
 
 test("another account neither sees nor uploads the first one's pending fares", async () => {
@@ -55,7 +45,7 @@ test("another account neither sees nor uploads the first one's pending fares", a
 test("an offline phone's later fare joins a stopped shift without reopening it", async () => {
   const shiftId = await logFares(phone, 30);
   await phone.syncNow();
-  const second = await openSignedInPhone();
+  const second = await openSignedInPhone(server, email);
   await phone.logbook.shifts.stop(shiftId);
   const { endAt } = phone.state.shifts[0];
   second.ports.clock.setTime(Date.now() + HOUR_MS);
@@ -69,7 +59,7 @@ test("an offline phone's later fare joins a stopped shift without reopening it",
 test('a start on each of two phones charges the rent once', async () => {
   await phone.logbook.vehicles.create(VEHICLE_DETAILS);
   await phone.syncNow();
-  const second = await openSignedInPhone();
+  const second = await openSignedInPhone(server, email);
   await logFares(phone, 1);
   await logFares(second, 1);
 
@@ -81,7 +71,7 @@ test('a start on each of two phones charges the rent once', async () => {
 test('a fare that the deleting phone never saw keeps the shift visible', async () => {
   const shiftId = await logFares(phone, 3);
   await phone.syncNow();
-  const second = await openSignedInPhone();
+  const second = await openSignedInPhone(server, email);
   await phone.logbook.shifts.remove(shiftId);
   await logFares(second, 1);
 
@@ -94,7 +84,7 @@ test('a new epoch makes the phone upload what the server lost', async () => {
   await phone.syncNow();
   await server.runSql('delete from shifts; update database_epoch set epoch = gen_random_uuid()');
   await syncInTurn(phone, phone);
-  assert.equal(getTotals(await openSignedInPhone()).fareCount, 3);
+  assert.equal(getTotals(await openSignedInPhone(server, email)).fareCount, 3);
 });
 
 test('records kept at sign-out open again at the next sign-in', async () => {
@@ -125,7 +115,7 @@ test('with one of 2,200 shifts unreadable, the rest open and that one comes back
   const damaged = shifts[1000];
   await (await server.signIn(email)).put(`/shifts/${damaged.id}`, damaged);
   await phone.syncNow();
-  const { values } = phone.ports.openStorage(`account-${phone.session.getState().account.storeId}`);
+  const { values } = phone.accountStorage;
   for (const record of shifts)
     values.set(`shift:${record.id}`, JSON.stringify({ kind: 'shift', record, upload: 'uploaded' }));
   values.set(`shift:${damaged.id}`, '{"kind":"shi');

@@ -8,13 +8,18 @@ import { createTestPorts } from './ports';
 export async function openTestPhone(server, portOverrides = {}) {
   const client = axios.create({ baseURL: server.apiUrl, proxy: false });
   const http = {
-    request: (request) =>
-      phone.isOffline ? Promise.reject(new Error('No network')) : client.request(request),
+    async request(request) {
+      if (phone.isOffline) throw new Error('No network');
+      const forward = () => client.request(request);
+      return phone.interceptRequest?.(request, forward) ?? forward();
+    },
   };
   const ports = createTestPorts({ http, ...portOverrides });
   const phone = {
     ports,
     isOffline: false,
+    /** Takes `(request, forward)`, and returns a response, or undefined to forward the request. */
+    interceptRequest: undefined,
     services: undefined,
     get session() {
       return phone.services.session;
@@ -27,6 +32,9 @@ export async function openTestPhone(server, portOverrides = {}) {
     },
     get state() {
       return phone.driver.records.getState();
+    },
+    get accountStorage() {
+      return ports.openStorage(`account-${phone.session.getState().account.storeId}`);
     },
     syncNow: () => phone.driver.sync.syncNow(),
     async signIn(email) {
@@ -43,6 +51,16 @@ export async function openTestPhone(server, portOverrides = {}) {
   };
   await phone.restartApp();
   return phone;
+}
+
+export async function openSignedInPhone(server, email) {
+  const phone = await openTestPhone(server);
+  await phone.signIn(email);
+  return phone;
+}
+
+export async function syncInTurn(...phones) {
+  for (const phone of phones) await phone.syncNow();
 }
 
 export async function waitUntil(isSatisfied, timeoutMs = 10_000) {

@@ -7,7 +7,7 @@ import { openRecordStore } from '@/db/recordStore';
 
 import { createManualClock } from '../../../test/support/manualClock';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
-import { VEHICLE_DETAILS } from '../../../test/support/records';
+import { buildBooking, VEHICLE_DETAILS } from '../../../test/support/records';
 import { openLogbook } from '../logbook';
 
 const FARE = { amountHkd: 29, method: 'cash' };
@@ -25,6 +25,15 @@ const getTotals = () => sumShifts(records.getState().shifts, clock.now());
 test('two simultaneous starts give one shift', async () => {
   await Promise.all([logbook.shifts.start(), logbook.shifts.start()]);
   expect(records.getState().shifts).toHaveLength(1);
+});
+
+test('a booking saved again is stamped later, although the clock went back', async () => {
+  const booking = buildBooking();
+  await logbook.bookings.create(booking.id, booking);
+  const [first] = records.getState().bookings;
+  clock.setTime(clock.now() - HOUR_MS);
+  await logbook.bookings.create(booking.id, booking);
+  expect(records.getState().bookings[0].updatedAt > first.updatedAt).toBe(true);
 });
 
 test('simultaneous fares of the same amount are all kept', async () => {

@@ -35,7 +35,7 @@ function classifyFailure(status: number, body: unknown): Failure {
   // A captive portal or proxy can answer with any status, so a status alone proves nothing.
   const code = errorBodySchema.safeParse(body).data?.error;
   if (code === undefined) return { kind: 'unreachable' };
-  if (status === 401) return { kind: 'unauthorized' };
+  if (status === 401 && code === 'unauthorized') return { kind: 'unauthorized' };
   if (status === 410 && code === 'account_deleted') return { kind: 'accountDeleted' };
   if (status === 500) return { kind: 'serverError' };
   if (status === 429 || status === 503) return { kind: 'unavailable', code };

@@ -14,15 +14,24 @@ const accountSchema = z.object({
   userId: z.string(),
   email: z.string(),
   profileExists: z.boolean(),
-  /** `expired` follows a 401 and leaves the records open. `signedOut` closes them. */
-  status: z.enum(['active', 'expired', 'signedOut']),
+  status: z.enum(['active', 'expired', 'signingOut', 'signedOut', 'erasing']),
 });
 
 export type Account = z.output<typeof accountSchema>;
 
+/** `expired` follows a 401, and leaves the records open. */
+export function isOpen({ status }: Account): boolean {
+  return status === 'active' || status === 'expired';
+}
+
+export function isClosing({ status }: Account): boolean {
+  return status === 'signingOut' || status === 'erasing';
+}
+
 /** The accounts that have data on this phone, and the last session token of each. */
 export interface AccountRegistry {
   list(): Account[];
+  find(storeId: string): Account | undefined;
   getToken(storeId: string): string | undefined;
   save(account: Account, token?: string): Promise<void>;
   remove(storeId: string): Promise<void>;
@@ -35,7 +44,8 @@ export async function openAccountRegistry(
   const accounts = await openStoredValue(storage, 'accounts', z.array(accountSchema), []);
   // The iOS keychain outlives the app, so a token with no account is from before a reinstall.
   if (accounts.getState().length === 0) await secrets.remove(TOKENS_KEY);
-  const storedTokens = (await secrets.get(TOKENS_KEY)) ?? '{}';
+  // An unreadable keychain costs a sign-in. It must not lock the driver out of the records.
+  const storedTokens = (await secrets.get(TOKENS_KEY).catch(() => null)) ?? '{}';
   let tokens = decodeStoredText(storedTokens, z.record(z.string(), z.string().optional())) ?? {};
 
   async function setToken(storeId: string, token: string | undefined): Promise<void> {
@@ -49,6 +59,7 @@ export async function openAccountRegistry(
 
   return {
     list: accounts.getState,
+    find: (storeId) => accounts.getState().find((account) => account.storeId === storeId),
     getToken: (storeId) => tokens[storeId],
     async save(account, token) {
       if (token) await setToken(account.storeId, token);

@@ -49,9 +49,7 @@ export function createEmailSignIn(backend: Backend, session: Session): EmailSign
         body: { email, code },
         replySchema: sessionGrantSchema,
       });
-      if (reply.kind !== 'ok') return toSignInProblem(reply);
-      await session.signIn(reply.value);
-      return null;
+      return reply.kind === 'ok' ? session.signIn(reply.value) : toSignInProblem(reply);
     },
   };
 }

@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import { acknowledgementSchema, type SessionGrant } from '@/core/contract/auth';
+import type { SessionGrant } from '@/core/contract/auth';
 import type { ReadableState } from '@/db/storedValue';
 import { createTaskQueue } from '@/db/taskQueue';
 
-import { createBackend, type Backend } from '../backend/backend';
 import type { PhoneContext } from '../context';
-import { eraseDriverData, openDriver, type Driver } from '../driver';
-import { openAccountRegistry, type Account } from './accountRegistry';
+import { eraseDriverData, openDriver, resetCheckpoint, type Driver } from '../driver';
+import { createAccountBackend, type AccountBackend } from './accountBackend';
+import { isClosing, isOpen, openAccountRegistry, type Account } from './accountRegistry';
 
 interface SessionState {
   account: Account | null;
@@ -17,7 +17,8 @@ interface SessionState {
 }
 
 export interface Session extends ReadableState<SessionState> {
-  signIn(grant: SessionGrant): Promise<void>;
+  /** Resolves to null on success. */
+  signIn(grant: SessionGrant): Promise<'offline' | null>;
   signOut(options: { eraseRecords: boolean }): Promise<void>;
   /** Erases the current account from this phone, once the server has deleted it. */
   eraseAccount(): Promise<void>;
@@ -32,123 +33,119 @@ export async function openSession(phone: PhoneContext): Promise<Session> {
   const { setState, ...readable } = createStore<SessionState>(() => SIGNED_OUT);
   const enqueue = createTaskQueue();
 
-  const findAccount = (storeId: string): Account | undefined =>
-    registry.list().find((account) => account.storeId === storeId);
-
-  /** For work that follows a server's answer. If it fails, the next such answer repeats it. */
-  function enqueueInBackground(task: () => Promise<void>): void {
-    enqueue(task).catch(() => undefined);
+  function connectAccount({ storeId }: Account): AccountBackend {
+    return createAccountBackend({
+      http: ports.http,
+      registry,
+      storeId,
+      onTokenRejected(reason, token) {
+        // If this fails, the next rejection of the token repeats it.
+        enqueue(async () => {
+          const account = registry.find(storeId);
+          if (!account || account.status === 'erasing' || registry.getToken(storeId) !== token)
+            return;
+          if (reason === 'accountDeleted') await closeAccount({ ...account, status: 'erasing' });
+          else if (account.status === 'active') await expireAccount(account);
+        }).catch(() => undefined);
+      },
+    });
   }
 
-  async function closeDriver(): Promise<void> {
-    const { driver } = readable.getState();
-    setState(SIGNED_OUT);
-    await driver?.close();
-  }
-
-  async function eraseStore(storeId: string): Promise<void> {
-    if (readable.getState().account?.storeId === storeId) await closeDriver();
-    await eraseDriverData(ports, storeId);
-    await registry.remove(storeId);
-  }
-
-  async function expireToken(storeId: string, token: string | undefined): Promise<void> {
-    const current = findAccount(storeId);
-    if (current?.status !== 'active' || registry.getToken(storeId) !== token) return;
+  async function expireAccount(current: Account): Promise<void> {
     const account: Account = { ...current, status: 'expired' };
     await registry.save(account);
     setState({ account });
   }
 
-  /** Sends only the token of `storeId`, so one driver's records never go up as another's. */
-  function createAccountBackend(storeId: string): Backend {
-    return {
-      async send(request) {
-        if (findAccount(storeId)?.status !== 'active') return { kind: 'unauthorized' };
-        const token = registry.getToken(storeId);
-        const reply = await createBackend(ports.http, token).send(request);
-        if (reply.kind === 'unauthorized') enqueueInBackground(() => expireToken(storeId, token));
-        if (reply.kind === 'accountDeleted') enqueueInBackground(() => eraseStore(storeId));
-        return reply;
-      },
-    };
-  }
-
-  /** Revokes the last token of `storeId`. The answer also tells whether its account is deleted. */
-  async function revokeToken(storeId: string): Promise<{ isAccountDeleted: boolean }> {
-    const reply = await createBackend(ports.http, registry.getToken(storeId)).send({
-      method: 'DELETE',
-      path: '/auth/session',
-      replySchema: acknowledgementSchema,
-    });
-    return { isAccountDeleted: reply.kind === 'accountDeleted' };
-  }
-
   async function activateAccount(account: Account): Promise<void> {
     const driver =
       readable.getState().driver ??
-      (await openDriver(phone, account.storeId, createAccountBackend(account.storeId)));
+      (await openDriver(phone, account.storeId, connectAccount(account)));
     setState({ account, driver, isSignInDeferred: false });
   }
 
-  async function signOutCurrent(): Promise<void> {
-    const account = registry.list().find(({ status }) => status !== 'signedOut');
-    if (!account) return;
-    await registry.save({ ...account, status: 'signedOut' });
-    void revokeToken(account.storeId);
-    await closeDriver();
+  async function closeDriver({ storeId }: Account): Promise<void> {
+    const { account, driver } = readable.getState();
+    if (account?.storeId !== storeId) return;
+    setState(SIGNED_OUT);
+    await driver?.close();
   }
 
-  async function chooseStoreId({ userId, email }: SessionGrant): Promise<string> {
+  /** Stores the status `signingOut` or `erasing` first, so that a launch can finish the work. */
+  async function closeAccount(account: Account): Promise<void> {
+    await registry.save(account);
+    void connectAccount(account).revokeToken();
+    await closeDriver(account);
+    if (account.status === 'signingOut') return registry.save({ ...account, status: 'signedOut' });
+    await eraseDriverData(ports, account.storeId);
+    await registry.remove(account.storeId);
+  }
+
+  async function closeOpenAccount(status: 'signingOut' | 'erasing'): Promise<void> {
+    const account = registry.list().find(isOpen);
+    if (account) await closeAccount({ ...account, status });
+  }
+
+  /** Resolves to undefined if the choice needs an answer that the server did not give. */
+  async function chooseStoreId({ userId, email }: SessionGrant): Promise<string | undefined> {
     const known = registry.list().find((account) => account.userId === userId);
     if (known) return known.storeId;
-    // The same address under a new id: the server either lost the account in a restore, and this
-    // phone must bring its records back, or deleted it, and they must not come back.
     const previous = registry.list().find((account) => account.email === email);
     if (!previous) return userId;
-    if (!(await revokeToken(previous.storeId)).isAccountDeleted) return previous.storeId;
-    await eraseStore(previous.storeId);
-    return userId;
+
+    // The same address under a new id: the server either deleted the account, and its records must
+    // not come back, or lost it in a restore, and this phone must bring them back.
+    const { kind } = await connectAccount(previous).revokeToken();
+    if (kind === 'accountDeleted') {
+      await closeAccount({ ...previous, status: 'erasing' });
+      return userId;
+    }
+    if (kind !== 'ok' && kind !== 'unauthorized') return undefined;
+    await closeDriver(previous);
+    await resetCheckpoint(ports, previous.storeId);
+    return previous.storeId;
+  }
+
+  async function resumeClosing(account: Account): Promise<void> {
+    // Closing a driver ends the reminders and the live activity. An open account replaces them.
+    if (!registry.list().some(isOpen)) await activateAccount(account).catch(() => undefined);
+    await closeDriver(account);
+    await closeAccount(account);
   }
 
   await enqueue(async () => {
-    const account = registry.list().find(({ status }) => status !== 'signedOut');
+    // After a failure the account stays closed, and the next launch or sign-in tries again.
+    for (const account of registry.list().filter(isClosing)) {
+      await resumeClosing(account).catch(() => undefined);
+    }
+    const account = registry.list().find(isOpen);
     if (account) await activateAccount(account);
   });
 
   // Completes a sign-out made offline, and erases an account deleted from another phone.
-  for (const { storeId } of registry.list().filter(({ status }) => status !== 'active')) {
-    void revokeToken(storeId).then(({ isAccountDeleted }) => {
-      if (isAccountDeleted) enqueueInBackground(() => eraseStore(storeId));
-    });
+  for (const account of registry.list()) {
+    if (account.status !== 'active') void connectAccount(account).revokeToken();
   }
 
   return {
     ...readable,
     signIn: (grant) =>
       enqueue(async () => {
+        for (const account of registry.list().filter(isClosing)) await closeAccount(account);
+        const storeId = await chooseStoreId(grant);
+        if (storeId === undefined) return 'offline';
+        if (readable.getState().account?.storeId !== storeId) await closeOpenAccount('signingOut');
+
         const { token, ...identity } = grant;
-        const account: Account = {
-          ...identity,
-          storeId: await chooseStoreId(grant),
-          status: 'active',
-        };
-        if (readable.getState().account?.storeId !== account.storeId) await signOutCurrent();
+        const account: Account = { ...identity, storeId, status: 'active' };
         await registry.save(account, token);
         void readable.getState().driver?.sync.syncNow();
         await activateAccount(account);
+        return null;
       }),
     signOut: ({ eraseRecords }) =>
-      enqueue(async () => {
-        const { account } = readable.getState();
-        await signOutCurrent();
-        if (account && eraseRecords) await eraseStore(account.storeId);
-      }),
-    eraseAccount: () =>
-      enqueue(async () => {
-        const { account } = readable.getState();
-        if (account) await eraseStore(account.storeId);
-      }),
+      enqueue(() => closeOpenAccount(eraseRecords ? 'erasing' : 'signingOut')),
+    eraseAccount: () => enqueue(() => closeOpenAccount('erasing')),
     setSignInDeferred: (isSignInDeferred) => setState({ isSignInDeferred }),
   };
 }

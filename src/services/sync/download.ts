@@ -1,6 +1,5 @@
 import { changesPageSchema, type ChangesPage } from '@/core/contract/changes';
 import { SECOND_MS, toMillis } from '@/core/time';
-import type { Checkpoint } from '@/db/checkpoint';
 import type { RecordStore, RecordTransaction } from '@/db/recordStore';
 
 import type { Backend } from '../backend/backend';
@@ -11,6 +10,8 @@ import type { SyncOutcome } from './upload';
 
 /** A smaller change of the clock offset is network latency, and not worth a disk write. */
 const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
+/** A slower reply, such as one read after the app was suspended, has an outdated `serverTime`. */
+const MAX_CLOCK_SAMPLE_MS = 10 * SECOND_MS;
 
 async function adoptPage(transaction: RecordTransaction, page: ChangesPage): Promise<void> {
   const shiftIds = page.shifts.map((shift) => shift.id);
@@ -22,18 +23,17 @@ async function adoptPage(transaction: RecordTransaction, page: ChangesPage): Pro
   await closeSupersededShifts(transaction, shiftIds);
 }
 
-function wasServerRestored(checkpoint: Checkpoint, page: ChangesPage): boolean {
-  const isNewEpoch = checkpoint.epoch !== null && checkpoint.epoch !== page.epoch;
-  return isNewEpoch || page.cursor < checkpoint.cursor;
-}
-
-/** The server may have lost any record, so all of them go up again and all of its come down. */
+/** The server may lack any record, so all of them go up again and all of its come down. */
 async function restartFromZero(records: RecordStore, epoch: string): Promise<void> {
+  const rewindToEpoch = (nextEpoch: string | null): Promise<void> =>
+    records.transact(async (transaction) => {
+      transaction.checkpointChanges = { cursor: 0, epoch: nextEpoch };
+    });
+  // A null epoch matches no page, so a restart that is interrupted begins again.
+  await rewindToEpoch(null);
   await records.loadHistory();
   await requeueEntries(records, records.listEntries());
-  await records.transact(async (transaction) => {
-    transaction.checkpointChanges = { cursor: 0, epoch };
-  });
+  await rewindToEpoch(epoch);
 }
 
 /** Fetches what Home needs ahead of the full download, which starts with the oldest records. */
@@ -43,9 +43,11 @@ export async function downloadRecent(records: RecordStore, backend: Backend): Pr
     path: '/changes/recent',
     replySchema: changesPageSchema,
   });
-  if (reply.kind === 'ok')
-    await records.transact((transaction) => adoptPage(transaction, reply.value));
-  return reply.kind;
+  if (reply.kind !== 'ok') return reply.kind;
+  const page = reply.value;
+  if (page.epoch !== records.getCheckpoint().epoch) await restartFromZero(records, page.epoch);
+  await records.transact((transaction) => adoptPage(transaction, page));
+  return 'ok';
 }
 
 export async function downloadChanges(
@@ -55,6 +57,7 @@ export async function downloadChanges(
 ): Promise<SyncOutcome> {
   for (;;) {
     const requested = records.getCheckpoint();
+    const requestedAt = clock.now();
     const reply = await backend.send({
       method: 'GET',
       path: '/changes',
@@ -64,24 +67,26 @@ export async function downloadChanges(
     if (reply.kind !== 'ok') return reply.kind;
 
     const page = reply.value;
-    if (wasServerRestored(requested, page)) {
+    if (page.epoch !== requested.epoch || page.cursor < requested.cursor) {
       await restartFromZero(records, page.epoch);
       continue;
     }
 
     const offsetMs = toMillis(page.serverTime) - clock.now();
-    const hasClockMoved = Math.abs(offsetMs - requested.clockOffsetMs) > CLOCK_TOLERANCE_MS;
+    const hasClockMoved =
+      Math.abs(clock.now() - requestedAt) < MAX_CLOCK_SAMPLE_MS &&
+      Math.abs(offsetMs - requested.clockOffsetMs) > CLOCK_TOLERANCE_MS;
     const isComplete = await records.transact(async (transaction) => {
       await adoptPage(transaction, page);
+      const current = records.getCheckpoint();
       // Quarantining a record rewinds the cursor, possibly while this page was on its way.
-      const wasRewound = records.getCheckpoint().cursor !== requested.cursor;
+      if (current.cursor !== requested.cursor) return false;
       transaction.checkpointChanges = {
-        cursor: wasRewound ? 0 : page.cursor,
-        epoch: page.epoch,
-        clockOffsetMs: hasClockMoved ? offsetMs : requested.clockOffsetMs,
-        isRestored: requested.isRestored || !page.more,
+        cursor: page.cursor,
+        clockOffsetMs: hasClockMoved ? offsetMs : current.clockOffsetMs,
+        isRestored: current.isRestored || !page.more,
       };
-      return !page.more && !wasRewound;
+      return !page.more;
     });
     if (isComplete) return 'ok';
   }

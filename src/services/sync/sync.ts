@@ -17,7 +17,7 @@ const UPLOAD_DELAY_MS = 200;
 
 interface UploadState {
   isSyncing: boolean;
-  /** True until this phone has downloaded the whole account once. */
+  /** True while this phone may lack records: on a new phone, and after a quarantine. */
   isRestoring: boolean;
   hasFailed: boolean;
   lastSyncedAt: number | null;
@@ -62,6 +62,8 @@ export function createSync({ records, backend, ports }: SyncParts): Sync {
     const uploadOutcome = await uploadPending(records, backend);
     if (uploadOutcome !== 'ok' && uploadOutcome !== 'serverError') return uploadOutcome;
     const downloadOutcome = await downloadChanges(records, backend, clock);
+    // An old record that is pending is not known until the history has loaded.
+    if (records.getState().history === 'failed') await records.loadHistory();
     return downloadOutcome === 'ok' ? uploadOutcome : downloadOutcome;
   }
 
@@ -78,7 +80,7 @@ export function createSync({ records, backend, ports }: SyncParts): Sync {
 
   async function runOnce(): Promise<void> {
     queuedRun = undefined;
-    setState({ isSyncing: true });
+    setState({ isSyncing: true, isRestoring: !records.getCheckpoint().isRestored });
     // A rejection is a failed disk access. The records stay pending, so a retry is safe.
     const hasFailed = (await exchangeRecords().catch(() => null)) !== 'ok';
     failureCount = hasFailed ? failureCount + 1 : 0;
@@ -97,19 +99,20 @@ export function createSync({ records, backend, ports }: SyncParts): Sync {
     return currentRun;
   }
 
-  function syncWhenAvailable(isAvailable: boolean): void {
-    if (isAvailable) void syncNow();
-  }
-
   return {
     ...readable,
     syncNow,
     start() {
       subscriptions = [
-        network.subscribe(syncWhenAvailable),
-        lifecycle.subscribe(syncWhenAvailable),
+        network.subscribe((isOnline) => {
+          if (isOnline) void syncNow();
+        }),
+        // Timers stop in the background, so leaving the app is the last chance to upload.
+        lifecycle.subscribe((isActive) => {
+          if (isActive || listPendingEntries(records).length > 0) void syncNow();
+        }),
         records.subscribe((state, previous) => {
-          if (state.unreadableCount !== previous.unreadableCount) void syncNow();
+          if (state.unreadableCount > previous.unreadableCount) void syncNow();
           const isIdle = failureCount === 0 && !readable.getState().isSyncing;
           if (isIdle && listPendingEntries(records).length > 0) scheduleRun(UPLOAD_DELAY_MS);
         }),

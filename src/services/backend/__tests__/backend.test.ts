@@ -7,6 +7,7 @@ test.each([
   [200, { ok: true }, 'ok'],
   [200, '<html>Wi-Fi login</html>', 'unreachable'],
   [401, '<html>Wi-Fi login</html>', 'unreachable'],
+  [401, { error: 'portal_login' }, 'unreachable'],
   [410, '', 'unreachable'],
   [502, { error: 'bad_gateway' }, 'unreachable'],
   [401, { error: 'unauthorized' }, 'unauthorized'],
