@@ -40,31 +40,35 @@ export async function seedSampleDriver({ database, now }: ApiParts): Promise<voi
     updatedAt,
     deletedAt: null,
   };
-  await writeAsUser(database, user.id, (write) => saveVehicle(write, vehicle));
+  await writeAsUser(database, user.id, (write) => saveVehicle(write, vehicle, now()));
 
   for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo -= 1) {
     const day = now() - daysAgo * DAY_MS;
     const shift = generateNightShift(random, formatIsoDate(day), vehicle);
     if (getWeekdayIndex(day) === SUNDAY || shift.endUpdatedAt > toInstant(now())) continue;
-    await writeAsUser(database, user.id, (write) => saveShift(write, shift));
+    await writeAsUser(database, user.id, (write) => saveShift(write, shift, now()));
   }
 
   for (const [daysAhead, clockTime] of BOOKING_TIMES) {
     const pickupAt = combineDateAndTime(formatIsoDate(now() + daysAhead * DAY_MS), clockTime);
     await writeAsUser(database, user.id, (write) =>
-      saveBooking(write, generateBooking(random, { pickupAt })),
+      saveBooking(write, generateBooking(random, { pickupAt }), now()),
     );
   }
 
   await writeAsUser(database, user.id, (write) =>
-    saveProfile(write, {
-      displayName: '陳志強',
-      driverType: 'taxi',
-      licenceLast4: '2046',
-      phone: null,
-      locale: 'zh-Hant',
-      theme: 'system',
-      updatedAt,
-    }),
+    saveProfile(
+      write,
+      {
+        displayName: '陳志強',
+        driverType: 'taxi',
+        licenceLast4: '2046',
+        phone: null,
+        locale: 'zh-Hant',
+        theme: 'system',
+        updatedAt,
+      },
+      now(),
+    ),
   );
 }

@@ -1,10 +1,10 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { bookingRecordSchema, type BookingRecord } from '@/core/contract/booking';
-import { mergeBookings } from '@/core/sync/merge';
 
 import type { Queryable } from '../database/connection';
 import { replaceAllColumns } from '../database/upsert';
+import { mergeUpload } from './mergeUpload';
 import { bookings } from './tables';
 import type { UserWrite } from './userWrite';
 
@@ -23,9 +23,10 @@ export async function readBookings(
 export async function saveBooking(
   { transaction, ...owner }: UserWrite,
   incoming: BookingRecord,
+  now: number,
 ): Promise<BookingRecord> {
   const [stored] = await readBookings(transaction, owner.userId, eq(bookings.id, incoming.id));
-  const merged = mergeBookings(stored ?? incoming, incoming);
+  const merged = mergeUpload('booking', stored, incoming, now);
   // Replacing every column is what erases the passenger's details in a tombstone.
   await transaction
     .insert(bookings)

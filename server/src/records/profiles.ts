@@ -1,9 +1,9 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Profile } from '@/core/contract/profile';
-import { mergeVersions } from '@/core/sync/merge';
 
 import type { Queryable } from '../database/connection';
+import { mergeUpload } from './mergeUpload';
 import { profiles } from './tables';
 import { omitSyncColumns, type UserWrite } from './userWrite';
 
@@ -22,9 +22,10 @@ export async function readProfile(
 export async function saveProfile(
   { transaction, ...owner }: UserWrite,
   incoming: Profile,
+  now: number,
 ): Promise<Profile> {
   const stored = await readProfile(transaction, owner.userId);
-  const merged = mergeVersions(stored ?? incoming, incoming);
+  const merged = mergeUpload('profile', stored ?? undefined, incoming, now);
   const row = { ...merged, ...owner };
   await transaction
     .insert(profiles)

@@ -4,10 +4,10 @@ import { DatabaseError } from 'pg';
 import { MAX_LINES_PER_SHIFT, type Shift } from '@/core/contract/shift';
 import { isOpenShift, resolveOpenShifts } from '@/core/shifts/openShifts';
 import { countStoredLines, excludeDeleted } from '@/core/shifts/totals';
-import { mergeShifts } from '@/core/sync/merge';
 
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
+import { mergeUpload } from './mergeUpload';
 import { prepareShiftStatements, readShifts, type ShiftOwner } from './shiftRows';
 import { incomeLines, shifts } from './tables';
 import { writeAsUser, type UserWrite } from './userWrite';
@@ -45,8 +45,8 @@ async function deleteRepeatedIncome(
   };
 }
 
-function mergeUpload(stored: Shift | undefined, incoming: Shift): Shift {
-  const merged = mergeShifts(stored ?? incoming, incoming);
+function mergeWithinLineLimit(stored: Shift | undefined, incoming: Shift, now: number): Shift {
+  const merged = mergeUpload('shift', stored, incoming, now);
   if (countStoredLines(merged) > MAX_LINES_PER_SHIFT) {
     throw new ApiError(422, 'too_many_lines', ['incomeLines', 'expenseLines']);
   }
@@ -54,11 +54,15 @@ function mergeUpload(stored: Shift | undefined, incoming: Shift): Shift {
 }
 
 /** Merges an upload under the user's lock, settles its conflicts, and returns it as stored. */
-export async function saveShift(write: UserWrite, incoming: Shift): Promise<Shift> {
+export async function saveShift(write: UserWrite, incoming: Shift, now: number): Promise<Shift> {
   const { transaction, userId, changeNumber } = write;
   const statements = prepareShiftStatements(transaction);
   const stored = await statements.read(userId, incoming.id);
-  const merged = await deleteRepeatedIncome(write, mergeUpload(stored, incoming), stored);
+  const merged = await deleteRepeatedIncome(
+    write,
+    mergeWithinLineLimit(stored, incoming, now),
+    stored,
+  );
 
   const isOtherOpenShift = and(isNull(shifts.endAt), ne(shifts.id, incoming.id));
   const [otherOpen] = isOpenShift(merged)
@@ -86,14 +90,14 @@ function ignoreUniqueViolation(error: Error): false {
  */
 export function createShiftUploader(
   database: Database,
-): (owner: ShiftOwner, incoming: Shift) => Promise<Shift> {
+): (owner: ShiftOwner, incoming: Shift, now: number) => Promise<Shift> {
   const statements = prepareShiftStatements(database);
-  return async (owner, incoming) => {
+  return async (owner, incoming, now) => {
     const stored = await statements.read(owner.userId, incoming.id);
-    const merged = mergeUpload(stored, incoming);
+    const merged = mergeWithinLineLimit(stored, incoming, now);
     const isWritten = await statements.write(owner, merged, stored).catch(ignoreUniqueViolation);
     return isWritten
       ? merged
-      : writeAsUser(database, owner.userId, (write) => saveShift(write, incoming));
+      : writeAsUser(database, owner.userId, (write) => saveShift(write, incoming, now));
   };
 }

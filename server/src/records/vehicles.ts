@@ -1,9 +1,9 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Vehicle } from '@/core/contract/vehicle';
-import { mergeVersions } from '@/core/sync/merge';
 
 import type { Queryable } from '../database/connection';
+import { mergeUpload } from './mergeUpload';
 import { vehicles } from './tables';
 import { omitSyncColumns, type UserWrite } from './userWrite';
 
@@ -22,9 +22,10 @@ export async function readVehicles(
 export async function saveVehicle(
   { transaction, ...owner }: UserWrite,
   incoming: Vehicle,
+  now: number,
 ): Promise<Vehicle> {
   const [stored] = await readVehicles(transaction, owner.userId, eq(vehicles.id, incoming.id));
-  const merged = mergeVersions(stored ?? incoming, incoming);
+  const merged = mergeUpload('vehicle', stored, incoming, now);
   const row = { ...merged, ...owner };
   await transaction
     .insert(vehicles)

@@ -159,3 +159,20 @@ test('an oversized chunked body is a 413', async () => {
   });
   assert.equal(response.status, 413);
 });
+
+test("an edit still wins after the server's clock has stepped back", async (context) => {
+  const vehicle = buildVehicle({ updatedAt: new Date().toISOString() });
+  await client.put(`/vehicles/${vehicle.id}`, vehicle);
+  server.clock.offsetMs = -3_600_000;
+  context.after(() => (server.clock.offsetMs = 0));
+  const edited = { ...vehicle, plate: 'WA 1', updatedAt: new Date().toISOString() };
+  assert.equal((await client.put(`/vehicles/${vehicle.id}`, edited)).body.plate, 'WA 1');
+});
+
+test('a page with records is compressed', async () => {
+  await putShift(buildShift({ incomeLines: Array.from({ length: 30 }, () => buildIncome()) }));
+  const response = await fetch(`${server.apiUrl}/changes`, {
+    headers: { authorization: `Bearer ${client.token}` },
+  });
+  assert.equal(response.headers.get('content-encoding'), 'gzip');
+});
