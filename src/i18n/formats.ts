@@ -1,6 +1,7 @@
 import 'dayjs/locale/zh-hk';
 
 import type { Locale } from '@/core/contract/profile';
+import { formatAmount } from '@/core/money';
 import { MINUTE_MS, toWallClock, type Time } from '@/core/time';
 
 /** Hong Kong dates and durations in one language. */
@@ -43,6 +44,11 @@ const PATTERNS = {
   },
 };
 
+/** `12,345` */
+export function formatCount(count: number): string {
+  return formatAmount(count);
+}
+
 function createFormats(locale: Locale): Formats {
   const { dayjsLocale, units, ...patterns } = PATTERNS[locale];
   const formatAs = (pattern: string) => (time: Time) =>
@@ -60,7 +66,7 @@ function createFormats(locale: Locale): Formats {
       const totalMinutes = Math.floor(durationMs / MINUTE_MS);
       const minutes = totalMinutes % 60;
       if (totalMinutes < 60) return `${minutes}${units.onlyMinute}`;
-      const hoursText = `${Math.floor(totalMinutes / 60)}${units.hour}`;
+      const hoursText = `${formatCount(Math.floor(totalMinutes / 60))}${units.hour}`;
       return minutes === 0 ? hoursText : `${hoursText}${units.separator}${minutes}${units.minute}`;
     },
   };

@@ -52,7 +52,7 @@ export const gps = defineMessages({
     start: '開始計費',
     stop: '停止',
     resume: '繼續計費',
-    endHere: '就此結束',
+    endHere: '結束這一程',
     skip: '不入數',
     skipTitle: '這一程不入數？',
     discard: '放棄這一程',

@@ -29,7 +29,7 @@ export const rideHail = defineMessages({
     mode: '收費方式',
     modes: { fixed: '一口價', hourly: '包鐘' },
     fields: {
-      baseFare: '起步價',
+      baseFare: '基本收費',
       distance: '距離',
       kmRate: '每公里收費',
       hourlyRate: '每小時收費',

@@ -76,12 +76,12 @@ export const walletImport = defineMessages({
       wechat: '在微信開啟「收款碼」，不是「付款碼」。',
     },
     savePicture: '把收款碼存為圖片，或者截圖。',
-    addPicture: '回來選擇該圖片。如果收款碼是印出來的，可以直接拍照。',
+    addPicture: '回來選擇該圖片。如果收款碼是印出來的，可以直接影相。',
     choosePicture: '選擇圖片',
-    openCamera: '用相機拍攝',
+    openCamera: '用相機影相',
     camera: {
       hint: '請把整個二維碼放入框內',
-      shutter: '拍照',
+      shutter: '影相',
       torchOn: '開燈',
       torchOff: '關燈',
       allow: '允許使用相機',
@@ -92,7 +92,7 @@ export const walletImport = defineMessages({
     problems: {
       noCode: {
         title: '找不到二維碼',
-        message: '請改用截圖，或者避開反光，把整個二維碼拍清楚。',
+        message: '請改用截圖，或者避開反光，把整個二維碼影清楚。',
       },
       spendingCode: {
         title: '這是付款碼，會扣你的錢',
