@@ -1,9 +1,17 @@
-import { Stack } from 'expo-router';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppServices } from '@/hooks/useServices';
-import { StartupGate } from '@/ui/shell/StartupGate';
+import { ScreenFailure } from '@/ui/shell/ScreenFailure';
+import { AppFailure, StartupGate } from '@/ui/shell/StartupGate';
+
+export const unstable_settings = { screenErrorBoundary: ScreenFailure };
+
+/** Catches what a layout throws, which no screen's boundary can. */
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return <AppFailure messageKey="common.screenFailed" onRetry={retry} />;
+}
 
 function SessionStack(): ReactElement {
   const hasOpenRecords = useStore(

@@ -14,13 +14,19 @@ import { FIGURE_FONT } from '@/ui/theme';
 
 import { LookProvider } from './LookProvider';
 
-function StartupFailure({ onRetry }: { onRetry(): void }): ReactElement {
+interface AppFailureProps {
+  messageKey: 'common.startupFailed' | 'common.screenFailed';
+  onRetry(): void;
+}
+
+/** Needs neither the app's services nor the router. */
+export function AppFailure({ messageKey, onRetry }: AppFailureProps): ReactElement {
   const { systemLocale } = usePorts();
   const [i18n] = useState(() => createI18n(systemLocale));
   return (
     <I18nextProvider i18n={i18n}>
       <LookProvider theme="system" chosenTextScale={1}>
-        <LoadFailure message={i18n.t('common.startupFailed')} onRetry={onRetry} />
+        <LoadFailure message={i18n.t(messageKey)} onRetry={onRetry} />
       </LookProvider>
     </I18nextProvider>
   );
@@ -55,7 +61,8 @@ export function StartupGate({ children }: PropsWithChildren): ReactElement | nul
   }, [openServices]);
   useEffect(startUp, [startUp]);
 
-  if (outcome === 'failed') return <StartupFailure onRetry={startUp} />;
+  if (outcome === 'failed')
+    return <AppFailure messageKey="common.startupFailed" onRetry={startUp} />;
   if (outcome === null || !(isFontLoaded || fontError)) return null;
   return <ServicesScope services={outcome}>{children}</ServicesScope>;
 }

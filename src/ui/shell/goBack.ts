@@ -5,3 +5,9 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** Closes every page above the tabs, and shows Home. */
+export function goHome(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
+}
