@@ -11,8 +11,6 @@ import { useRecords } from '@/hooks/useServices';
 import { ShiftList } from '@/ui/books/ShiftList';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Page } from '@/ui/components/Page';
-import { RoundButton } from '@/ui/components/RoundButton';
-import { useIsLargeText } from '@/ui/theme';
 
 export default function ShiftListRoute(): ReactElement {
   const { t } = useTranslation();
@@ -20,28 +18,22 @@ export default function ShiftListRoute(): ReactElement {
   const workingDayTime = useRecords((state) => getWorkingDayTime(state.openShift, now));
   const [period, setPeriod] = useState(() => getPeriod('week', workingDayTime));
   const { unit, startAt } = period;
-  // Under large text the header and footer would each wrap, and leave little room for the list.
-  const isLargeText = useIsLargeText();
-  const exportProps = {
-    icon: Share,
-    label: t('exporting.title'),
-    onPress: () => router.navigate({ pathname: '/shifts/export', params: { unit, startAt } }),
-  };
 
   return (
     <Page
       title={t('shifts.title')}
       scrolls={false}
       headerAction={
-        isLargeText ? (
-          <RoundButton {...exportProps} />
-        ) : (
-          <ActionButton variant="pill" {...exportProps} />
-        )
+        <ActionButton
+          variant="pill"
+          icon={Share}
+          label={t('exporting.title')}
+          onPress={() => router.navigate({ pathname: '/shifts/export', params: { unit, startAt } })}
+        />
       }
       footer={
         <ActionButton
-          icon={isLargeText ? undefined : Plus}
+          icon={Plus}
           label={t('shifts.addPast')}
           onPress={() => router.navigate('/shift/new')}
         />

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { MAX_SHIFTS_PER_WEEK, monthlyGoalSchema, type MonthlyGoal } from '@/core/books/goal';
 import { parseAmount } from '@/core/money';
 import { useDriver } from '@/hooks/useServices';
 import { ActionButton } from '@/ui/components/ActionButton';
-import { Columns } from '@/ui/components/Columns';
 import { CountInput } from '@/ui/components/CountInput';
 import { Dialog } from '@/ui/components/Dialog';
+import { DialogActions } from '@/ui/components/DialogActions';
 import { AmountInput } from '@/ui/components/LabelledInput';
 import { useAction, useSaveErrorMessage } from '@/ui/interaction/useAction';
 
@@ -43,7 +42,11 @@ export function GoalDialog({ goal, onClose }: GoalDialogProps): ReactElement {
   }
 
   return (
-    <Dialog title={t('goal.title')} onDismiss={onClose}>
+    <Dialog
+      title={t('goal.title')}
+      onDismiss={onClose}
+      footer={<DialogActions onConfirm={saveGoal} onDismiss={onClose} isBusy={storeGoal.isBusy} />}
+    >
       <AmountInput
         label={t('goal.amount')}
         value={amountText}
@@ -59,15 +62,6 @@ export function GoalDialog({ goal, onClose }: GoalDialogProps): ReactElement {
         max={MAX_SHIFTS_PER_WEEK}
         onChange={setShiftsPerWeek}
       />
-      <Columns>
-        <ActionButton
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onClose}
-          style={styles.cancel}
-        />
-        <ActionButton label={t('common.save')} onPress={saveGoal} isBusy={storeGoal.isBusy} />
-      </Columns>
       {goal && (
         <ActionButton
           variant="danger"
@@ -78,5 +72,3 @@ export function GoalDialog({ goal, onClose }: GoalDialogProps): ReactElement {
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ cancel: { flexGrow: 1 } });

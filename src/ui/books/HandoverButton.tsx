@@ -10,8 +10,8 @@ import { usePorts } from '@/hooks/useServices';
 import { buildHandoverSheet, formatHandoverText } from '@/services/books/handover';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Divider } from '@/ui/components/Card';
-import { Columns } from '@/ui/components/Columns';
 import { Dialog } from '@/ui/components/Dialog';
+import { DialogActions } from '@/ui/components/DialogActions';
 import { FigureLine } from '@/ui/components/FigureLine';
 import { Inline } from '@/ui/components/Inline';
 import { Notice } from '@/ui/components/Notice';
@@ -29,8 +29,21 @@ function HandoverDialog({ shift, onClose }: { shift: Shift; onClose(): void }): 
     () => setHasFailed(true),
   );
 
+  const footer = (
+    <>
+      {hasFailed && <Notice message={t('handover.shareFailed')} />}
+      <DialogActions
+        confirmLabel={t('handover.share')}
+        dismissLabel={t('common.close')}
+        onConfirm={shareSheet.run}
+        onDismiss={onClose}
+        isBusy={shareSheet.isBusy}
+      />
+    </>
+  );
+
   return (
-    <Dialog title={sheet.title} onDismiss={onClose}>
+    <Dialog title={sheet.title} onDismiss={onClose} footer={footer}>
       <Typography color="quiet">{sheet.subtitles.join('\n')}</Typography>
       {sheet.sections.map(({ total, lines }) => (
         <View key={total.label} style={styles.section}>
@@ -46,21 +59,6 @@ function HandoverDialog({ shift, onClose }: { shift: Shift; onClose(): void }): 
           ))}
         </View>
       ))}
-      {hasFailed && <Notice message={t('handover.shareFailed')} />}
-      <Columns>
-        <ActionButton
-          variant="secondary"
-          label={t('common.close')}
-          onPress={onClose}
-          style={styles.close}
-        />
-        <ActionButton
-          icon={Share}
-          label={t('handover.share')}
-          onPress={shareSheet.run}
-          isBusy={shareSheet.isBusy}
-        />
-      </Columns>
     </Dialog>
   );
 }
@@ -70,7 +68,12 @@ export function HandoverButton({ shift }: { shift: Shift }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ActionButton variant="pill" label={t('handover.title')} onPress={() => setIsOpen(true)} />
+      <ActionButton
+        variant="pill"
+        icon={Share}
+        label={t('handover.title')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <HandoverDialog shift={shift} onClose={() => setIsOpen(false)} />}
     </>
   );
@@ -78,5 +81,4 @@ export function HandoverButton({ shift }: { shift: Shift }): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: gap.xs },
-  close: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { corner, gap, KEY_SIZE, usePalette, type PaletteColor } from '@/ui/theme';
+import { corner, gap, KEY_SIZE, useIsLargeText, usePalette, type PaletteColor } from '@/ui/theme';
 
 import { Glyph } from './Glyph';
 import { Tappable, type TappableProps } from './Tappable';
@@ -44,6 +44,8 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const palette = usePalette();
   const { fill, text, shape } = VARIANTS[variant];
+  // Under large text the label needs the whole width.
+  const isIconHidden = useIsLargeText() && shape === 'large';
   return (
     <Tappable
       {...tappableProps}
@@ -57,7 +59,9 @@ export function ActionButton({
         style,
       ]}
     >
-      {icon && <Glyph icon={icon} color={text} size={shape === 'large' ? 24 : 20} />}
+      {icon && !isIconHidden && (
+        <Glyph icon={icon} color={text} size={shape === 'large' ? 24 : 20} />
+      )}
       <Typography
         variant={shape === 'large' ? 'heading' : 'strong'}
         color={text}

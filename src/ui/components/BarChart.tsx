@@ -80,7 +80,7 @@ interface BarLabelProps {
 
 function BarLabel({ isEmphasised, ...textProps }: PropsWithChildren<BarLabelProps>): ReactElement {
   return (
-    <View style={styles.label}>
+    <View aria-hidden style={styles.label}>
       <Typography
         {...textProps}
         variant={isEmphasised ? 'captionStrong' : 'caption'}
@@ -102,9 +102,8 @@ export function BarChart({ bars, height, onPressBar }: BarChartProps): ReactElem
   const valueLabelHeight = bars.some((bar) => bar.valueLabel) ? lineHeight : 0;
 
   function renderColumn(bar: Bar): ReactElement {
-    const columnProps = { 'aria-label': bar.description, style: styles.column };
-    const content = (
-      <>
+    return (
+      <View key={bar.key} style={styles.column}>
         <View style={{ paddingHorizontal: barInset, paddingTop: valueLabelHeight }}>
           <BarShape bar={bar} scale={scale} />
         </View>
@@ -120,15 +119,15 @@ export function BarChart({ bars, height, onPressBar }: BarChartProps): ReactElem
             {bar.caption}
           </BarLabel>
         ) : null}
-      </>
-    );
-    return onPressBar ? (
-      <Tappable key={bar.key} {...columnProps} onPress={() => onPressBar(bar.key)}>
-        {content}
-      </Tappable>
-    ) : (
-      <View key={bar.key} {...columnProps} role="img" accessible>
-        {content}
+        {onPressBar ? (
+          <Tappable
+            aria-label={bar.description}
+            onPress={() => onPressBar(bar.key)}
+            style={styles.target}
+          />
+        ) : (
+          <View accessible role="img" aria-label={bar.description} style={styles.target} />
+        )}
       </View>
     );
   }
@@ -150,7 +149,8 @@ export function BarChart({ bars, height, onPressBar }: BarChartProps): ReactElem
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
-  column: { flex: 1, minWidth: 0, justifyContent: 'flex-start', gap: gap.xs },
+  column: { flex: 1, minWidth: 0, gap: gap.xs },
+  target: { position: 'absolute', inset: 0, minWidth: 0 },
   label: { marginHorizontal: -gap.xl, pointerEvents: 'none' },
   valueLabel: { position: 'absolute', left: 0, right: 0 },
   zeroLine: {

@@ -1,13 +1,16 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, gap, usePalette } from '@/ui/theme';
 
+import { ScrollArea } from './ScrollArea';
 import { Typography } from './Typography';
 
 interface DialogProps {
   title: string;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
   /** Called for Android's back button. A tap outside does nothing, so a slip loses no input. */
   onDismiss(): void;
 }
@@ -15,6 +18,7 @@ interface DialogProps {
 /** A sheet at the bottom of the screen, within the thumb's reach. It shows while it is mounted. */
 export function Dialog({
   title,
+  footer,
   onDismiss,
   children,
 }: PropsWithChildren<DialogProps>): ReactElement {
@@ -35,16 +39,16 @@ export function Dialog({
           { backgroundColor: palette.backdrop, paddingTop: insets.top + gap.lg },
         ]}
       >
-        <View style={[styles.sheet, { backgroundColor: palette.card }]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + gap.lg }]}
-          >
+        <View
+          style={[styles.sheet, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}
+        >
+          <ScrollArea contentContainerStyle={styles.content}>
             <Typography role="heading" variant="heading">
               {title}
             </Typography>
             {children}
-          </ScrollView>
+          </ScrollArea>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -61,4 +65,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corner.card,
   },
   content: { padding: gap.lg, gap: gap.md },
+  footer: { paddingHorizontal: gap.lg, paddingBottom: gap.md, gap: gap.sm },
 });

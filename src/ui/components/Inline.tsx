@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/ui/theme';
 
-interface InlineProps extends ViewProps {
+interface InlineProps extends ComponentProps<typeof View> {
   /** Pushes the first and last child to the edges. */
   spread?: boolean;
   /** Moves a child that does not fit to the next line. */

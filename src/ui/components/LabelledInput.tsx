@@ -6,6 +6,7 @@ import { corner, gap, TAP_SIZE, usePalette, type TextVariant } from '@/ui/theme'
 
 import { Field, type FieldProps } from './Field';
 import { Inline } from './Inline';
+import { useFocusedFieldRef } from './ScrollArea';
 import { Typography, useFontStyle } from './Typography';
 
 const ROW_HEIGHT = 24;
@@ -37,11 +38,13 @@ export function LabelledInput(props: LabelledInputProps): ReactElement {
   // A line height moves the text of a single-line input off centre on iOS.
   const { lineHeight, ...font } = useFontStyle(variant);
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useFocusedFieldRef(isFocused);
   const restingBorder = isFocused ? palette.ink : palette.line;
 
   return (
     <Field label={isOptional ? t('common.optional', { label }) : label} hint={hint} error={error}>
       <Inline
+        ref={boxRef}
         style={[
           styles.box,
           { backgroundColor: palette.card, borderColor: error ? palette.loss : restingBorder },

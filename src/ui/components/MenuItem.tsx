@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { gap, KEY_SIZE } from '@/ui/theme';
+import { gap, KEY_SIZE, useIsLargeText } from '@/ui/theme';
 
 import { Glyph } from './Glyph';
 import { Inline } from './Inline';
@@ -29,9 +29,10 @@ export function MenuItem({
   onPress,
   testID,
 }: MenuItemProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Tappable onPress={() => onPress()} style={styles.row} testID={testID}>
-      {icon && <Glyph icon={icon} />}
+      {icon && !isLargeText && <Glyph icon={icon} />}
       <Inline spread wrap style={styles.content}>
         <View style={styles.text}>
           <Typography variant="strong">{title}</Typography>

@@ -7,6 +7,9 @@ import { Field, type FieldProps } from './Field';
 import { Tappable } from './Tappable';
 import { Typography } from './Typography';
 
+/** Keeps a switch of three short options on one line of a 320 dp screen. */
+const MAX_SWITCH_SCALE = 1.35;
+
 interface OptionGroupProps<Value> extends FieldProps {
   options: readonly Value[];
   getLabel(option: Value): string;
@@ -47,6 +50,7 @@ export function OptionGroup<Value extends string | number | null>(
               variant={isSelected ? 'strong' : 'body'}
               color={isSelected ? 'ground' : 'quiet'}
               align="center"
+              maxScale={hidesLabel ? MAX_SWITCH_SCALE : undefined}
             >
               {getLabel(option)}
             </Typography>

@@ -3,13 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/ui/shell/goBack';
@@ -18,6 +12,8 @@ import { gap, TAP_SIZE, usePalette } from '@/ui/theme';
 import { Inline } from './Inline';
 import { PromptHost } from './Prompt';
 import { RoundButton } from './RoundButton';
+import { ScrollArea } from './ScrollArea';
+import { TextScaleLimit } from './TextScaleLimit';
 import { Typography } from './Typography';
 
 export interface PageProps extends Pick<ScrollViewProps, 'refreshControl'> {
@@ -62,10 +58,12 @@ export function Page(props: PropsWithChildren<PageProps>): ReactElement {
               <RoundButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
             )}
             <Inline spread wrap style={styles.fill}>
-              <Typography role="heading" variant="title">
-                {title}
-              </Typography>
-              {headerAction}
+              <TextScaleLimit>
+                <Typography role="heading" variant="title">
+                  {title}
+                </Typography>
+                {headerAction}
+              </TextScaleLimit>
             </Inline>
             {kind === 'modal' && (
               <RoundButton icon={X} label={t('common.close')} onPress={goBack} />
@@ -73,13 +71,9 @@ export function Page(props: PropsWithChildren<PageProps>): ReactElement {
           </Inline>
         )}
         {scrolls ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.content}
-          >
+          <ScrollArea refreshControl={refreshControl} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

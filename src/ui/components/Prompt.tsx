@@ -1,5 +1,6 @@
 import { createContext, use, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { useIsSettled } from '@/ui/interaction/useIsSettled';
@@ -41,6 +42,8 @@ export function usePrompts(): Prompts {
   return useMemo(() => {
     const ask: Prompts['ask'] = (content) =>
       new Promise((resolve) => {
+        // A KeyboardAvoidingView does not see a keyboard that opened before it was mounted.
+        Keyboard.dismiss();
         store.getState()?.resolve(null);
         store.setState({ ...content, resolve } as OpenPrompt, true);
       });

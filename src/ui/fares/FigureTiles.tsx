@@ -8,6 +8,7 @@ import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { MAX_EXTRA_COUNT } from '@/core/fares/estimate';
 import { Glyph } from '@/ui/components/Glyph';
 import { Inline } from '@/ui/components/Inline';
+import { useFocusedFieldRef } from '@/ui/components/ScrollArea';
 import { Tappable } from '@/ui/components/Tappable';
 import { Typography, useFontStyle } from '@/ui/components/Typography';
 import { corner, gap, usePalette } from '@/ui/theme';
@@ -34,13 +35,16 @@ export function InputTile({
   unit,
   maxScale,
 }: InputTileProps): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const tileRef = useFocusedFieldRef(isFocused);
   const { fontFamily, fontSize } = useFontStyle('figure');
   const restingBorder = isFocused ? palette.ink : palette.card;
   return (
     <Pressable
+      ref={tileRef}
       accessible={false}
       tabIndex={-1}
       onPress={() => input.current?.focus()}
@@ -62,6 +66,7 @@ export function InputTile({
           onBlur={() => setIsFocused(false)}
           inputMode="decimal"
           enterKeyHint="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           maxLength={MAX_INPUT_LENGTH}
           selectTextOnFocus
           allowFontScaling={false}

@@ -45,7 +45,7 @@ export function PassengerView({ estimate, onClose }: PassengerViewProps): ReactE
       }
       onDismiss={onClose}
     >
-      <Card style={styles.total} tabIndex={0}>
+      <Card style={styles.total}>
         <MoneyFigure amountHkd={totalHkd} isHero fixedDecimal testID="passenger-total" />
         <Typography color="quiet" align="center" maxScale={1.1}>
           {joinLanguages(describeJourney, '\n')}

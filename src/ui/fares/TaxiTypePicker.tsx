@@ -15,7 +15,8 @@ import type { TaxiTypeChoice } from './useFareTable';
 export function TaxiTypePicker({ value, onChange }: TaxiTypeChoice): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const flexBasis = useIsLargeText() ? 'auto' : '30%';
+  const isLargeText = useIsLargeText();
+  const flexBasis = isLargeText ? 'auto' : '30%';
   return (
     <Inline wrap role="radiogroup" aria-label={t('fares.taxiType')} style={styles.group}>
       {TAXI_TYPES.map((taxiType) => {
@@ -37,7 +38,7 @@ export function TaxiTypePicker({ value, onChange }: TaxiTypeChoice): ReactElemen
             <Typography
               variant="strong"
               color={isSelected ? 'onTaxi' : 'ink'}
-              maxScale={flexBasis === 'auto' ? undefined : 1.1}
+              maxScale={isLargeText ? 1.3 : 1.1}
             >
               {t(`fares.taxiTypes.${taxiType}`)}
             </Typography>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { parseAmount } from '@/core/money';
 import { ActionButton } from '@/ui/components/ActionButton';
-import { Columns } from '@/ui/components/Columns';
 import { Dialog } from '@/ui/components/Dialog';
+import { DialogActions } from '@/ui/components/DialogActions';
 import { AmountInput } from '@/ui/components/LabelledInput';
 import { OptionGroup } from '@/ui/components/OptionGroup';
 import { useAction, useSaveErrorMessage } from '@/ui/interaction/useAction';
@@ -44,7 +44,13 @@ export function LineDialog<Category extends string>(
   }
 
   return (
-    <Dialog title={title} onDismiss={onClose}>
+    <Dialog
+      title={title}
+      onDismiss={onClose}
+      footer={
+        <DialogActions onConfirm={saveLine} onDismiss={onClose} isBusy={writeAndClose.isBusy} />
+      }
+    >
       <AmountInput
         label={t('shifts.amount')}
         value={amountText}
@@ -63,15 +69,6 @@ export function LineDialog<Category extends string>(
         value={category}
         onChange={setCategory}
       />
-      <Columns>
-        <ActionButton
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onClose}
-          style={{ flexGrow: 1 }}
-        />
-        <ActionButton label={t('common.save')} onPress={saveLine} isBusy={writeAndClose.isBusy} />
-      </Columns>
       {onDelete && (
         <ActionButton
           variant="danger"

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Shift } from '@/core/contract/shift';
 import { formatHkd } from '@/core/money';
@@ -14,12 +15,14 @@ import { HandoverButton } from '@/ui/books/HandoverButton';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Card, Divider } from '@/ui/components/Card';
 import { FormPage } from '@/ui/components/FormPage';
+import { Inline } from '@/ui/components/Inline';
 import { MoneyFigure } from '@/ui/components/MoneyFigure';
 import { usePrompts } from '@/ui/components/Prompt';
 import { SectionHeading } from '@/ui/components/SectionHeading';
 import { Typography } from '@/ui/components/Typography';
 import { useAction } from '@/ui/interaction/useAction';
 import { useLeaveGuard } from '@/ui/interaction/useLeaveGuard';
+import { gap } from '@/ui/theme';
 
 import { ShiftFields } from './ShiftFields';
 import { ShiftLines } from './ShiftLines';
@@ -66,15 +69,19 @@ export function ShiftEditor({ shift }: { shift: Shift }): ReactElement {
   return (
     <FormPage
       kind="stack"
-      headerAction={<HandoverButton shift={shift} />}
       title={formatDay(shift.startAt)}
       saveLabel={t(form.isDirty ? 'common.save' : 'common.done')}
       hasProblems={form.hasProblems}
       onSave={saveShift}
     >
-      <Card testID="shift-totals">
-        <Typography color="quiet">{t('shifts.net')}</Typography>
-        <MoneyFigure amountHkd={totals.netHkd} testID="shift-net" />
+      <Card testID="shift-totals" style={{ paddingTop: gap.sm }}>
+        <View>
+          <Inline spread wrap>
+            <Typography color="quiet">{t('shifts.net')}</Typography>
+            <HandoverButton shift={shift} />
+          </Inline>
+          <MoneyFigure amountHkd={totals.netHkd} testID="shift-net" />
+        </View>
         <Divider />
         <TotalsBreakdown totals={totals} />
       </Card>

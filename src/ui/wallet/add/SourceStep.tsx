@@ -80,6 +80,6 @@ export function SourceStep(props: SourceStepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  instruction: { paddingVertical: gap.md, columnGap: gap.lg },
+  instruction: { alignItems: 'baseline', paddingVertical: gap.md, columnGap: gap.lg },
   number: { flexShrink: 0 },
 });

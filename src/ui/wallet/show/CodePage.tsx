@@ -10,10 +10,11 @@ import { MoneyFigure } from '@/ui/components/MoneyFigure';
 import { OptionGroup } from '@/ui/components/OptionGroup';
 import { Page } from '@/ui/components/Page';
 import { RoundButton } from '@/ui/components/RoundButton';
+import { TextScaleLimit } from '@/ui/components/TextScaleLimit';
 import { Typography } from '@/ui/components/Typography';
 import { useIsSettled } from '@/ui/interaction/useIsSettled';
 import { goBack } from '@/ui/shell/goBack';
-import { gap, LookContext, useLook } from '@/ui/theme';
+import { gap } from '@/ui/theme';
 
 import { MissingCode } from '../MissingCode';
 import { useCodeWarning } from '../useCodeWarning';
@@ -51,7 +52,6 @@ interface CodePageProps {
 /** The full-screen code that a passenger scans. */
 export function CodePage({ scheme, amountHkd, action }: CodePageProps): ReactElement {
   const { t } = useTranslation();
-  const look = useLook();
   const slots = useSlots();
   const isSettled = useIsSettled();
   const [chosenScheme, setChosenScheme] = useState(scheme);
@@ -62,7 +62,7 @@ export function CodePage({ scheme, amountHkd, action }: CodePageProps): ReactEle
 
   return (
     <Page scrolls={false} footer={action ?? doneButton}>
-      <LookContext value={{ ...look, textScale: Math.min(look.textScale, MAX_TEXT_SCALE) }}>
+      <TextScaleLimit maxScale={MAX_TEXT_SCALE}>
         <View style={styles.content}>
           <Inline spread>
             <View>
@@ -93,7 +93,7 @@ export function CodePage({ scheme, amountHkd, action }: CodePageProps): ReactEle
           )}
           {slot.code && <CodeCaption code={slot.code} />}
         </View>
-      </LookContext>
+      </TextScaleLimit>
     </Page>
   );
 }
