@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { addHours, buildClosedShift, buildTimedFare } from './books';
 import { buildExpense, buildIncome, toHongKongInstant } from './records';
 
@@ -28,11 +26,6 @@ export function buildDailyShifts(firstDate, count) {
     ];
     return buildClosedShift(`${date} 17:00`, { hours: 3, incomeLines });
   });
-}
-
-export async function findSeriousViolations({ page }) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
 }
 
 /** Signs in to an account that has `shifts`, and opens the Shift list at the Hong Kong time `nowText`. */

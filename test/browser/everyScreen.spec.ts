@@ -1,0 +1,38 @@
+import { expect, test } from '../support/browser';
+import { openSampleDriver } from '../support/sampleDriver';
+import { findAxeFaults, findTextFaults, findUntranslatedText } from '../support/screenAudit';
+import { tourScreens } from '../support/screenTour';
+
+const SMALL = { width: 320, height: 568 };
+const MEDIUM = { width: 360, height: 640 };
+
+const LOOKS = [
+  // 125% is the largest size at which side-by-side content does not stack.
+  { locale: 'en', colorScheme: 'light', textScale: 1.25, viewport: SMALL },
+  { locale: 'en', colorScheme: 'dark', textScale: 2, viewport: SMALL },
+  { locale: 'zh-Hant', colorScheme: 'dark', textScale: 1, viewport: MEDIUM },
+  { locale: 'zh-Hant', colorScheme: 'light', textScale: 2, viewport: SMALL },
+];
+
+for (const look of LOOKS) {
+  const { locale, colorScheme, textScale, viewport } = look;
+  test(`every screen is whole, translated and accessible: ${locale}, ${colorScheme}, ${viewport.width} dp, ${textScale * 100}% text`, async ({
+    server,
+    openPhone,
+  }) => {
+    test.setTimeout(600_000);
+    const phone = await openSampleDriver({ server, openPhone }, look);
+    // axe is slow, and large text only lowers the contrast that it requires.
+    const audits = [
+      findTextFaults,
+      findUntranslatedText,
+      ...(textScale < 2 ? [findAxeFaults] : []),
+    ];
+    const faults = [];
+    await tourScreens(phone, server, async (name) => {
+      for (const findFaults of audits)
+        faults.push(...(await findFaults(phone)).map((fault) => `${name}: ${fault}`));
+    });
+    expect([...new Set(faults)]).toEqual([]);
+  });
+}
