@@ -1,13 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 
-import productionConfig from '../app.config.ts';
+import { baseConfig } from '../app.config.ts';
 
+/** Native projects are generated from the root project only, so this has no plugins. */
 const config: ExpoConfig = {
-  ...productionConfig,
+  ...baseConfig,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single' },
-  // Native projects are generated from the root project only.
-  plugins: [],
+  web: { output: 'single', favicon: '../assets/favicon.png' },
+  extra: { hasGoogleMapsKey: Boolean(process.env.FLAGFALL_GOOGLE_MAPS_KEY) },
 };
 
 export default config;

@@ -29,6 +29,7 @@ export function createBrowserPorts(): DevicePorts {
     applySystemTheme(_scheme, backgroundColor) {
       document.body.style.backgroundColor = backgroundColor;
     },
+    hideSplashScreen: () => undefined,
     openSystemSettings: async () => recordDeviceEvent('openSettings'),
     openUrl: async (url) => recordDeviceEvent('openUrl', url),
     shareText: async (text) => recordDeviceEvent('shareText', text),

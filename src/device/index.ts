@@ -2,6 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Share } from 'react-native';
 
@@ -16,13 +17,15 @@ import { createWalletPorts } from './wallet';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 import { createPortablePorts } from './portable';
 import { createSecretStore } from './secrets';
-import { readBuildSetting } from './settings';
+import { buildSettings } from './settings';
 
-export function createDevicePorts(apiUrl = readBuildSetting('apiUrl')): DevicePorts {
-  if (!apiUrl) throw new Error('FLAGFALL_API_URL was not set when this app was built');
+/** Call while the bundle loads: it holds the splash screen and defines the background task. */
+export function createDevicePorts(apiUrl = buildSettings.apiUrl): DevicePorts {
+  if (!apiUrl) throw new Error('Set FLAGFALL_API_URL, or load this debug build from npm run dev');
+  void SplashScreen.preventAutoHideAsync();
   return {
     ...createPortablePorts(apiUrl),
-    ...createAccountPorts(),
+    ...createAccountPorts(apiUrl),
     ...createBookingPorts(),
     ...createBooksPorts(),
     ...createFarePorts(),
@@ -38,6 +41,7 @@ export function createDevicePorts(apiUrl = readBuildSetting('apiUrl')): DevicePo
       Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme);
       void setBackgroundColorAsync(backgroundColor);
     },
+    hideSplashScreen: SplashScreen.hide,
     openSystemSettings: Linking.openSettings,
     async openUrl(url) {
       await Linking.openURL(url);

@@ -39,6 +39,7 @@ export function createPortablePorts(apiUrl: string): PortablePorts {
     network: createNetwork(),
     lifecycle: {
       isActive: () => AppState.currentState === 'active',
+      isOnScreen: () => AppState.currentState !== 'background',
       subscribe(listener) {
         const subscription = AppState.addEventListener('change', (state) =>
           listener(state === 'active'),

@@ -1,7 +1,10 @@
 import Constants from 'expo-constants';
 
-/** A build setting from `extra` in app.config.ts, or undefined where the build left it unset. */
-export function readBuildSetting(name: string): string | undefined {
-  const value: unknown = Constants.expoConfig?.extra?.[name];
-  return typeof value === 'string' && value !== '' ? value : undefined;
+interface BuildSettings {
+  apiUrl?: string;
+  appleServicesId?: string;
+  hasGoogleMapsKey?: boolean;
 }
+
+/** The `extra` of app.config.ts. */
+export const buildSettings: BuildSettings = Constants.expoConfig?.extra ?? {};

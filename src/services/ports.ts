@@ -34,6 +34,9 @@ export interface Network {
 
 interface AppLifecycle {
   isActive(): boolean;
+  /** Also true while iOS makes the app inactive under Control Centre or a system prompt. */
+  isOnScreen(): boolean;
+  /** Calls `listener` when either of the two changes. */
   subscribe(listener: (isActive: boolean) => void): Unsubscribe;
 }
 
@@ -73,6 +76,8 @@ export interface DevicePorts
   appVersion: string;
   /** Makes the keyboard, system dialogs and root view follow the app's theme. */
   applySystemTheme(scheme: 'light' | 'dark' | 'system', backgroundColor: string): void;
+  /** The splash screen covers the app until this is called. */
+  hideSplashScreen(): void;
   openSystemSettings(): Promise<void>;
   /** Opens an `https:` or `tel:` address outside the app. */
   openUrl(url: string): Promise<void>;

@@ -1,3 +1,9 @@
-/** A taximeter's flag, tilted as it falls, on a 100 × 100 canvas. */
-export const LOGO_PATH =
-  'M29 68 L48.5 19.5 Q50 16 53.5 17.4 L82 29 Q85.5 30.5 84 34 L76.5 52.5 Q75 56 71.500 54.600 L46.500 44.500 L36 71 Z M31 62 a11 11 0 1 1 -0.010 0 Z';
+const FLAG = 'M37 38.5L44 13.5q.6-2 2.5-1.4L71 19l-8 6 3.5 9.3L44.8 28.3L42 38.5Z';
+const CAR =
+  'M36 38h28q4.5 0 6 4l4.5 12q5.5 1.5 5.5 7v20q0 3-3 3h-6q-3 0-3-3v-4H32v4q0 3-3 3h-6q-3 0-3-3V61q0-5.5 5.5-7L30 42q1.5-4 6-4Z';
+// These run anticlockwise, which cuts them out of `CAR` under the default fill rule.
+const WINDSCREEN = 'M36 44l-3.7 10h35.4L64 44Z';
+const HEADLIGHTS = [27, 64].map((x) => `M${x} 65.5a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0-9 0Z`);
+
+/** A taxi under a falling flag, on a 100 × 100 canvas. Run `npm run icons` after a change. */
+export const LOGO_PATH = [FLAG, CAR, WINDSCREEN, ...HEADLIGHTS].join(' ');

@@ -1,15 +1,14 @@
 import type { AccountPorts } from '@/services/account/ports';
 
-import { readBuildSetting } from '../settings';
+import { buildSettings } from '../settings';
 import { createAppleAuthorizer } from './appleAuthorizer';
 import { systemSpeech } from './speech';
 
-export function createAccountPorts(): AccountPorts {
-  const servicesId = readBuildSetting('appleServicesId');
-  const apiUrl = readBuildSetting('apiUrl');
+export function createAccountPorts(apiUrl: string): AccountPorts {
+  const { appleServicesId } = buildSettings;
   return {
     billing: null,
-    appleAuthorizer: servicesId && apiUrl ? createAppleAuthorizer(servicesId, apiUrl) : null,
+    appleAuthorizer: appleServicesId ? createAppleAuthorizer(appleServicesId, apiUrl) : null,
     speech: systemSpeech,
   };
 }

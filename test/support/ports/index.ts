@@ -35,6 +35,7 @@ export function createTestPorts(overrides = {}) {
     },
     lifecycle: {
       isActive: isActive.getState,
+      isOnScreen: isActive.getState,
       subscribe: isActive.subscribe,
       setActive: isActive.setState,
     },
@@ -42,6 +43,7 @@ export function createTestPorts(overrides = {}) {
     systemLocale: 'en',
     appVersion: '1.0.0',
     applySystemTheme() {},
+    hideSplashScreen() {},
     async openSystemSettings() {},
     async openUrl() {},
     async shareText() {},
