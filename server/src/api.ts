@@ -20,6 +20,11 @@ export function buildApi(parts: ApiParts): Hono {
   api.onError(createErrorHandler(parts.logger));
   api.notFound((context) => context.json({ error: 'not_found' }, 404));
   api.use(logRequests(parts.logger));
+  api.use((context, next) => {
+    // A phone's HTTP cache would keep a driver's records after the app has erased them.
+    context.header('Cache-Control', 'no-store');
+    return next();
+  });
   api.on(['POST', 'PUT'], '*', limitBodySize);
 
   api.get('/health', async (context) => {

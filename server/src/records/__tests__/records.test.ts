@@ -176,3 +176,10 @@ test('a page with records is compressed', async () => {
   });
   assert.equal(response.headers.get('content-encoding'), 'gzip');
 });
+
+test('a reply must not be cached', async () => {
+  const response = await fetch(`${server.apiUrl}/changes`, {
+    headers: { authorization: `Bearer ${client.token}` },
+  });
+  assert.equal(response.headers.get('cache-control'), 'no-store');
+});
