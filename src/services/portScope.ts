@@ -24,18 +24,18 @@ export function createPortScope(ports: DevicePorts): { ports: DevicePorts; close
     ports: {
       ...ports,
       clock: {
-        now: () => clock.now(),
+        ...clock,
         schedule: (task, delayMs) =>
           clock.schedule(() => {
             if (!isClosed) task();
           }, delayMs),
       },
       lifecycle: {
-        isActive: () => lifecycle.isActive(),
+        ...lifecycle,
         subscribe: (listener) => subscribeInScope(lifecycle, listener),
       },
       network: {
-        isOnline: () => network.isOnline(),
+        ...network,
         subscribe: (listener) => subscribeInScope(network, listener),
       },
     },
