@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { excludeDeleted } from '@/core/shifts/totals';
+import { mergeShifts } from '@/core/sync/merge';
 import { RECORD_RULES } from '@/core/sync/recordKinds';
 
 import { runHistory } from '../simulation/history';
@@ -8,6 +10,17 @@ import { startTestServer } from '../support/server';
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const HISTORY_COUNT = Number(process.env.HISTORY_COUNT ?? 25);
+/** A broken merge must be found within this many histories. */
+const MUTATION_HISTORY_COUNT = 50;
+
+/** A run in which one of these never happened proves less than it claims. */
+const REQUIRED_EVENTS = [
+  ...['editFare', 'deleteFare', 'deleteShift', 'startTwice', 'moveBookingIncome'],
+  ...['loseRequest', 'loseReply', 'repeatRequest', 'answerWithPortal', 'answerWith500'],
+  ...['status 401', 'setWrongClock', 'failWrite', 'kill', 'killBeforeWrite', 'killAfterWrite'],
+  ...['signOut', 'signInOtherAccount', 'restoreBackup', 'damageRecord', 'damageMetadata'],
+  ...['fare', 'deletion', 'stop', 'booking', 'bookingIncome'].map((kind) => `checked ${kind}`),
+];
 
 let server;
 before(async () => {
@@ -16,25 +29,48 @@ before(async () => {
 });
 after(() => server.close());
 
-async function runHistories() {
-  let fareCount = 0;
-  for (let seed = FIRST_SEED; seed < FIRST_SEED + HISTORY_COUNT; seed += 1) {
-    fareCount += await runHistory(server, seed).catch((cause) => {
+async function runHistories(firstSeed, historyCount) {
+  const eventCounts = {};
+  const countEvent = (name) => (eventCounts[name] = (eventCounts[name] ?? 0) + 1);
+  for (let seed = firstSeed; seed < firstSeed + historyCount; seed += 1) {
+    await runHistory(server, seed, countEvent).catch((cause) => {
       throw new Error(`Seed ${seed}: ${cause.message}`, { cause });
     });
   }
-  return fareCount;
+  return eventCounts;
 }
 
-test('three phones under faults agree, and keep each saved fare exactly once', async (context) => {
-  const fareCount = await runHistories();
-  context.diagnostic(`${HISTORY_COUNT} histories, ${fareCount} fares checked`);
-  assert.ok(fareCount > HISTORY_COUNT);
+test('three phones under faults agree, and keep each saved change exactly once', async (context) => {
+  const eventCounts = await runHistories(FIRST_SEED, HISTORY_COUNT);
+  context.diagnostic(`${HISTORY_COUNT} histories: ${JSON.stringify(eventCounts)}`);
+  // A single history is a replay of one seed.
+  if (HISTORY_COUNT > 1)
+    assert.deepEqual(
+      REQUIRED_EVENTS.filter((name) => !eventCounts[name]),
+      [],
+    );
 });
 
-test('the simulation finds a lost fare when whole shifts are merged by their stamp', async (context) => {
-  context.mock.method(RECORD_RULES.shift, 'merge', (ours, theirs) =>
-    ours.updatedAt > theirs.updatedAt ? ours : theirs,
-  );
-  await assert.rejects(runHistories(), /is stored 0 times/);
-});
+const BROKEN_MERGES = {
+  'a lost fare when whole shifts are merged by their stamp': {
+    merge: (ours, theirs) => (ours.updatedAt > theirs.updatedAt ? ours : theirs),
+    expectedError: /fare \S+ is absent/,
+  },
+  "a revived fare when a download drops the phone's tombstones": {
+    merge: (ours, theirs, sent) =>
+      mergeShifts({ ...ours, incomeLines: excludeDeleted(ours.incomeLines) }, theirs, sent),
+    expectedError: /fare \S+ is \w+, not deleted/,
+  },
+  "a lost Stop when the server's end always wins": {
+    merge: (ours, { endAt, endUpdatedAt, ...theirs }, sent) =>
+      mergeShifts({ ...ours, endAt, endUpdatedAt }, { ...theirs, endAt, endUpdatedAt }, sent),
+    expectedError: /stop \S+ is /,
+  },
+};
+
+for (const [name, { merge, expectedError }] of Object.entries(BROKEN_MERGES)) {
+  test(`the simulation finds ${name}`, async (context) => {
+    context.mock.method(RECORD_RULES.shift, 'merge', merge);
+    await assert.rejects(runHistories(1, MUTATION_HISTORY_COUNT), expectedError);
+  });
+}

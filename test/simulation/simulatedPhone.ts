@@ -5,14 +5,14 @@ import { openAppServices } from '@/services/appServices';
 import { createManualClock } from '../support/manualClock';
 import { createTestPorts } from '../support/ports';
 
-const SYNC_PATH = /^\/(changes|profile|vehicles|shifts|bookings)/;
+const SYNC_PATH = /^\/(changes|profile|vehicles|shifts|bookings|health|auth)/;
 const hangForever = () => new Promise(() => {});
 
 /**
  * The app's real services on a disk that outlives them. Killing the app makes every port of that
  * launch hang, so its code stops at whichever `await` it has reached.
  */
-export function createSimulatedPhone({ random, network, startTime }) {
+export function createSimulatedPhone({ random, network, countEvent, startTime }) {
   const device = createTestPorts();
   const clock = createManualClock(startTime);
   let currentLaunch;
@@ -23,27 +23,32 @@ export function createSimulatedPhone({ random, network, startTime }) {
       (...args) =>
         launch === currentLaunch ? call(...args) : hangForever();
 
-    async function writeWithFaults(storage, entries) {
-      const fault = phone.writeFaults.shift();
-      if (fault === 'fail') throw new Error('Disk is full');
-      if (fault !== 'killBefore') await storage.setMany(entries);
-      if (fault === 'killBefore' || fault === 'killAfter') {
+    const addWriteFaults = (write) =>
+      guardCall(async (...args) => {
+        const fault = phone.writeFaults.shift() ?? 'none';
+        if (fault === 'none') return write(...args);
+        countEvent(fault);
+        if (fault === 'failWrite') throw new Error('Disk is full');
+        if (fault === 'killAfterWrite') await write(...args);
         phone.kill();
         await hangForever();
-      }
-    }
+      });
 
     return createTestPorts({
       uuid: random.nextUuid,
       random: random.nextFloat,
-      secrets: device.secrets,
+      secrets: { ...device.secrets, set: addWriteFaults(device.secrets.set) },
       clock: {
-        now: () => clock.now() + phone.clockErrorMs,
+        now: phone.readClock,
         schedule: (task, delayMs) => clock.schedule(guardCall(task), delayMs),
       },
       openStorage(name) {
         const storage = device.openStorage(name);
-        return { ...storage, setMany: guardCall((entries) => writeWithFaults(storage, entries)) };
+        return {
+          ...storage,
+          setMany: addWriteFaults(storage.setMany),
+          removeMany: addWriteFaults(storage.removeMany),
+        };
       },
       http: {
         request: guardCall((request) =>
@@ -57,12 +62,18 @@ export function createSimulatedPhone({ random, network, startTime }) {
 
   const phone = {
     clockErrorMs: 0,
-    /** What happens to each coming disk write: 'none', 'fail', 'killBefore' or 'killAfter'. */
+    damagedRecordCount: 0,
+    /** For each coming write: 'none', 'failWrite', 'killBeforeWrite' or 'killAfterWrite'. */
     writeFaults: [],
     session: null,
     get driver() {
       return phone.session?.getState().driver;
     },
+    get account() {
+      return phone.session?.getState().account;
+    },
+    openStorage: device.openStorage,
+    readClock: () => clock.now() + phone.clockErrorMs,
     advanceClock: clock.advance,
     kill() {
       currentLaunch = undefined;
