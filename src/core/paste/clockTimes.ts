@@ -23,7 +23,7 @@ const HOUR_NAMES = 'one two three four five six seven eight nine ten eleven twel
 
 /** Words that start with a numeral: 八點九龍站 is 8:00 at Kowloon Station, not 8:45. */
 const NUMERAL_WORD = fragment`
-  九[龍肚華]|八鄉|十八鄉|七姊妹|六國|五[桂旗]|四季|三[聖家門]|一[口田齊起定共]|半島|半山(?!頂)|
+  九[龍肚華徑]|八鄉|十[四八]鄉|十一咪|七姊妹|六國|五[桂旗塊]|四[季方]|三[聖家門棟]|一[口田齊起定共]|半島|半山(?!頂)|
   .[百千號折舊架部台輛]|.個(?!字)`;
 const SPOKEN_MINUTE = fragment`
   (?<vague>幾|多|零(?![一二三四五六七八九\d])|[差欠])|
@@ -55,7 +55,7 @@ const COMPACT = pattern`
 
 const RANGE_GAP = pattern`^${RANGE_SIGN}${MASKS.date}{0,3} ?$`;
 const CLOCK_CUE_BEFORE = pattern`
-  (?:^|[${MASKS.date}${MASKS.flight}]|\b(?:at|eta|etd)|@|時間|\d{4} ?[-~至])[ ,|)/]{0,3}$`;
+  (?:^|[${MASKS.date}${MASKS.flight}]|\b(?:at|eta|etd)|@|時間|[飛班]機|\d{4} ?[-~至])[ ,|)/]{0,3}$`;
 const CLOCK_CUE_AFTER = pattern`^ ?(?:${MASKS.date}|到|出發|上車|接|落[機地]|起飛|降落|抵)`;
 const STREET_AFTER = pattern`^ (?:[a-z']+ ){1,3}(?:road|rd|street|st)\b`;
 const DATE_BEFORE = pattern`${MASKS.date} ?$`;

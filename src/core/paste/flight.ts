@@ -1,5 +1,5 @@
 import { normalizeFlightNumber } from '../contract/flightNumber';
-import { pattern } from './patterns';
+import { foldVariants, pattern } from './patterns';
 import { chooseFirst, type Reading } from './reading';
 import { MASKS, type Scanner, type Token } from './scanner';
 
@@ -21,7 +21,9 @@ const VEHICLE_BEFORE = pattern`(?:的士|[紅綠藍]的|架車|車係|taxi is|ca
 
 /** The first flight number, without spaces or leading zeros: `BA31`. */
 export function readFlight(scanner: Scanner): Reading<string> {
-  const mentionsAirTravel = AIR_TRAVEL.test(scanner.getText());
+  // The source, because a label such as `Arrival:` is already masked.
+  const message = foldVariants(scanner.getSource({ start: 0, end: Infinity }));
+  const mentionsAirTravel = AIR_TRAVEL.test(message);
 
   function isFlight({ groups: { airline = '' }, before, label }: Token): boolean {
     if (NOT_AIRLINE.test(airline) || VEHICLE_BEFORE.test(before)) return false;

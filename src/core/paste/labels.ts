@@ -37,7 +37,7 @@ const LABELS: Record<Label, string> = {
     (?:上車|上客|出發|起[點始]?|接[送客載人]?|上)${LOCATION}?|由|從|地址|地點|
     ${PICK_UP}${LOCATION}?|from|origin|start|address|location`,
   dropoff: fragment`
-    (?:[落下][車客]?|目的|終點|送[達往到]?|到達)${LOCATION}?|前往|[去到至往]|
+    (?:[落下][車客]?|目的|終|送[達往到]?|到達)${LOCATION}?|前往|[去到至往]|
     drop(?:[ -]?off)?${LOCATION}?|destination|dest|d/?o|to`,
 };
 
@@ -53,6 +53,14 @@ const PUNCTUATED_LABEL = pattern`
 const BARE_LABEL = pattern`
   ${LINE_START}(?=${HAN}{2}|[a-z -]{2,20} - )${LABEL_WORD}(?: - |(?<=${HAN}) )`;
 
+/** A label inside a sentence, as in 上車地點係旺角 or "the pickup address is Mong Kok". */
+const SENTENCE_LABEL = pattern`
+  (?:\b(?:the|my|our) )?${WORD_START}${LABEL_WORD}
+  (?<=地[點址]|位置|目的地|[起終]點|location|address|point|destination)(?<copula>[係是為喺在]{1,2}| is) ?`;
+/** A label alone on its line has its value on the next. */
+const LINE_VALUE = /^\n?.*/;
+const CLAUSE_VALUE = /^(?:(?![,;。去→]|\. | and | to ).)*/;
+
 const TIME_CHANGE = /(?:改|change).{0,8}[\d點点]/i;
 
 export interface Section extends Span {
@@ -64,14 +72,15 @@ export function readSections(scanner: Scanner): Section[] {
   const labels = scanner.discard(PUNCTUATED_LABEL);
   const isForm = labels.length + scanner.find(BARE_LABEL).length > 1;
   if (isForm) labels.push(...scanner.discard(BARE_LABEL));
+  labels.push(...scanner.discard(SENTENCE_LABEL));
   labels.sort((left, right) => left.start - right.start);
   const text = scanner.getText();
 
   const sections = labels.map(({ end, groups }, index): Section => {
     const remainder = text.slice(end, labels[index + 1]?.start);
     const label = findMatchedGroup(LABELS, groups) ?? 'ignored';
-    // A label alone on its line has its value on the next.
-    const valueLength = /^\n?.*/.exec(remainder)?.[0].length ?? 0;
+    const valuePattern = groups.copula ? CLAUSE_VALUE : LINE_VALUE;
+    const valueLength = valuePattern.exec(remainder)?.[0].length ?? 0;
     return { label, start: end, end: end + valueLength };
   });
   for (const section of sections) scanner.setLabel(section, section.label);

@@ -40,7 +40,8 @@ const UNTITLED_NAME = fragment`
   (?:阿|${SURNAME})${HAN}{1,2}|阿[a-z]{2,10}|${HAN}[哥姐叔姨]|
   ${NAME_WORD}(?: ${NAME_WORD}){0,2}`;
 const STANDALONE_NAME = pattern`
-  (?<=(?:^|[,.;|(/。!?-]|${ANY_MASK}) ?|${HAN} )(?:${UNTITLED_NAME})(?=$| ?[,.;|()/。]| ?${ANY_MASK})`;
+  (?:(?<=(?:^|[,.;|(/。!?-]|${ANY_MASK}) ?|${HAN} )|(?<= )(?=阿))
+  (?:${UNTITLED_NAME})(?=$| ?[,.;|()/。]| ?${ANY_MASK})`;
 const PHONE_AFTER = pattern`^(?:[ ,:(|/-]|${MASKS.other})*${MASKS.phone}`;
 const PHONE_BEFORE = pattern`${MASKS.phone}[ ,(|/-]*$`;
 
