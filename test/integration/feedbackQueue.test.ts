@@ -57,3 +57,17 @@ test("a queued message is never uploaded under another driver's name", async () 
   await getQueue().uploadNow();
   assert.deepEqual(await listSenders(), [email]);
 });
+
+test('a message that the server cannot store does not block the next', async (context) => {
+  await server.runSql("alter table feedback add constraint no_bugs check (category <> 'bug')");
+  context.after(() => server.runSql('alter table feedback drop constraint no_bugs'));
+  await queueOffline();
+  await getQueue().addMessage({ category: 'idea', text: 'Larger keys' });
+  await getQueue().uploadNow();
+  assert.deepEqual(
+    getQueue()
+      .getState()
+      .map(({ text }) => text),
+    ['It froze'],
+  );
+});

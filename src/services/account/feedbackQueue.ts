@@ -34,10 +34,12 @@ export async function openFeedbackQueue(context: DriverContext): Promise<Feedbac
         body: message,
         replySchema: acknowledgementSchema,
       });
+      // One message that the server cannot store must not block the later ones.
+      if (reply.kind === 'refused' || reply.kind === 'serverError') continue;
       if (reply.kind !== 'ok') return false;
       await update((queue) => queue.filter(({ id }) => id !== message.id));
     }
-    return true;
+    return readable.getState().length === 0;
   });
   poller.watch();
 

@@ -62,7 +62,9 @@ export function AdBanner(): ReactElement | null {
     );
   }
   const { text, url } = banner;
-  return <BannerRow text={pickText(text, locale)} onPress={url ? () => openUrl(url) : undefined} />;
+  // A phone with no browser rejects, and an ad is not worth an error message.
+  const openLink = url ? () => void openUrl(url).catch(() => undefined) : undefined;
+  return <BannerRow text={pickText(text, locale)} onPress={openLink} />;
 }
 
 const styles = StyleSheet.create({
