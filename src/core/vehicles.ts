@@ -1,4 +1,4 @@
-import { vehicleSchema, type Vehicle } from './contract/vehicle';
+import { vehicleSchema, type Vehicle, type VehicleType } from './contract/vehicle';
 import type { Parsed } from './decimal';
 import { acceptValue, collectFields, parseOptional, parseText, type FormResult } from './forms';
 import { parseAmount } from './money';
@@ -29,14 +29,22 @@ export function parsePlate(text: string): Parsed<string, 'required' | 'invalidPl
   return acceptValue(plate.replace(/^([A-Z]{1,2})(\d{1,4})$/, '$1 $2'));
 }
 
-export function toVehicleDraft(vehicle: Vehicle | undefined, isDefault: boolean): VehicleDraft {
+/** In Hong Kong only taxis and minibuses run on LPG. */
+export function fitFuel(type: VehicleType, fuel: Vehicle['fuel']): Vehicle['fuel'] {
+  return type === 'privateCar' && fuel === 'lpg' ? 'petrol' : fuel;
+}
+
+export function toVehicleDraft(
+  vehicle: Partial<Vehicle> & Pick<Vehicle, 'type'>,
+  isDefault: boolean,
+): VehicleDraft {
   return {
-    plate: vehicle?.plate ?? '',
-    type: vehicle?.type ?? 'urbanTaxi',
-    seats: vehicle?.seats ?? 4,
-    fuel: vehicle?.fuel ?? 'lpg',
-    fleetName: vehicle?.fleetName ?? '',
-    shiftRentHkd: String(vehicle?.shiftRentHkd ?? ''),
+    plate: vehicle.plate ?? '',
+    type: vehicle.type,
+    seats: vehicle.seats ?? 4,
+    fuel: vehicle.fuel ?? fitFuel(vehicle.type, 'lpg'),
+    fleetName: vehicle.fleetName ?? '',
+    shiftRentHkd: String(vehicle.shiftRentHkd ?? ''),
     isDefault,
   };
 }

@@ -16,6 +16,17 @@ test('a vehicle added during setup is charged at Start', async ({ phone }) => {
   await expect(phone.getByTestId('cost-balance')).toContainText('480');
 });
 
+test("a ride-hail driver's first vehicle starts as a private car on petrol", async ({ phone }) => {
+  await phone.openPath();
+  await phone.submitSignIn(generateEmail());
+  await phone.chooseOption('Ride-hail');
+  await phone.tapButton('Add vehicle');
+  await expect(phone.page.getByRole('radio', { checked: true })).toHaveText([
+    'Private car',
+    'Petrol',
+  ]);
+});
+
 test('the method keys follow the driver type', async ({ phone, account }) => {
   await phone.signIn(account.email);
   await phone.openPath('/profile/edit');

@@ -35,7 +35,7 @@ export default function ProfileRoute(): ReactElement {
           />
         </Card>
       )}
-      <VehicleList />
+      <VehicleList driverType={profile?.driverType} />
     </Page>
   );
 }

@@ -1,7 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { VehicleEditor } from '@/ui/vehicles/VehicleEditor';
 
 export default function NewVehicleRoute(): ReactElement {
-  return <VehicleEditor />;
+  const { driverType } = useLocalSearchParams<{ driverType?: string }>();
+  return <VehicleEditor initialType={driverType === 'rideHail' ? 'privateCar' : 'urbanTaxi'} />;
 }

@@ -24,7 +24,7 @@ export const feedback = defineMessages({
     saved: 'Your message is saved. It goes out by itself as soon as there is a connection.',
   },
   zh: {
-    title: '意見回饋',
+    title: '提供意見',
     summary: '報告故障、資料有誤，或提出建議',
     queued_other: '有 {{count}} 則意見等候發送',
     category: '關於甚麼？',

@@ -30,7 +30,7 @@ export const settings = defineMessages({
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutMessage:
-      'Records kept on this phone stay closed until you sign in again. Removing them also removes your QR codes, which are stored nowhere else.',
+      'Reminders stop until you sign in again. Removing the records also removes your QR codes, which are stored nowhere else.',
     signOutKeep: 'Sign out and keep records',
     signOutErase: 'Sign out and remove records',
     eraseUnsentMessage: 'Those changes exist only on this phone. Removing them cannot be undone.',
@@ -56,7 +56,7 @@ export const settings = defineMessages({
     replaceKey: '改為「{{method}}」',
     resetKeys: '還原預設',
     speech: '儲存後讀出金額',
-    speechHint: '不用看螢幕，也知道有沒有記錯。',
+    speechHint: '不用看手機，也知道有沒有記錯。',
     speechLocales: { off: '不讀', 'zh-Hant': '廣東話', en: '英語' },
     voiceMissing: '這部手機沒有這種語言的語音，請到手機的文字轉語音設定加入。',
     signedInAs: '登入的電郵地址',
@@ -64,7 +64,7 @@ export const settings = defineMessages({
     signOut: '登出',
     signOutTitle: '登出？',
     signOutMessage:
-      '保留在手機的記錄會鎖上，直至你再次登入。如選擇移除，只存在這部手機的收款碼也會一併移除。',
+      '登出後預約提醒不會響，直至你再次登入。如選擇移除記錄，只存在這部手機的收款碼也會一併移除。',
     signOutKeep: '登出並保留記錄',
     signOutErase: '登出並移除手機上的記錄',
     eraseUnsentMessage: '這些改動只存在這部手機，移除後不能還原。',

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { toProfileDraft, validateProfileDraft } from '@/core/profileForm';
 import { useDraft } from '@/hooks/useDraft';
 import { useAppServices, useLogbook } from '@/hooks/useServices';
-import { ActionButton } from '@/ui/components/ActionButton';
-import { Page } from '@/ui/components/Page';
-import { useAction } from '@/ui/interaction/useAction';
+import { FormPage } from '@/ui/components/FormPage';
 import { SignOutButton } from '@/ui/settings/SignOutButton';
 import { VehicleList } from '@/ui/vehicles/VehicleList';
 
@@ -18,23 +16,23 @@ export function ProfileSetup(): ReactElement {
   const { appearance } = useAppServices();
   const form = useDraft(toProfileDraft(null), validateProfileDraft);
 
-  const save = useAction(async () => {
+  async function createProfile(): Promise<void> {
     const submission = form.submit();
-    if (submission)
-      await logbook.profile.create({ ...submission.values, ...appearance.getState() });
-  });
+    if (!submission) return;
+    await logbook.profile.create({ ...submission.values, ...appearance.getState() });
+  }
 
   return (
-    <Page
+    <FormPage
       kind="root"
       title={t('profile.setupTitle')}
-      footer={
-        <ActionButton label={t('profile.continue')} onPress={save.run} isBusy={save.isBusy} />
-      }
+      saveLabel={t('profile.continue')}
+      hasProblems={form.hasProblems}
+      onSave={createProfile}
     >
       <ProfileFields form={form} />
-      <VehicleList />
+      <VehicleList driverType={form.draft.driverType} />
       <SignOutButton />
-    </Page>
+    </FormPage>
   );
 }

@@ -35,7 +35,10 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         hint={t('signIn.emailHint')}
         error={problem ? t(`signIn.${problem}`) : undefined}
         value={text}
-        onChange={setText}
+        onChange={(typed) => {
+          setText(typed);
+          setProblem(null);
+        }}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FUELS, VEHICLE_TYPES, type Vehicle } from '@/core/contract/vehicle';
-import { findDefaultVehicle, toVehicleDraft, validateVehicleDraft } from '@/core/vehicles';
+import { FUELS, VEHICLE_TYPES, type Vehicle, type VehicleType } from '@/core/contract/vehicle';
+import { findDefaultVehicle, fitFuel, toVehicleDraft, validateVehicleDraft } from '@/core/vehicles';
 import { useDraft } from '@/hooks/useDraft';
 import { useLogbook, useRecords } from '@/hooks/useServices';
 import { ActionButton } from '@/ui/components/ActionButton';
@@ -16,13 +16,25 @@ import { ToggleItem } from '@/ui/components/ToggleItem';
 import { useAction } from '@/ui/interaction/useAction';
 import { useLeaveGuard } from '@/ui/interaction/useLeaveGuard';
 
+interface VehicleEditorProps {
+  vehicle?: Vehicle;
+  /** The type that a new vehicle starts with. */
+  initialType?: VehicleType;
+}
+
 /** Edits `vehicle`, or adds a new one without it. */
-export function VehicleEditor({ vehicle }: { vehicle?: Vehicle }): ReactElement {
+export function VehicleEditor({
+  vehicle,
+  initialType = 'urbanTaxi',
+}: VehicleEditorProps): ReactElement {
   const { t } = useTranslation();
   const logbook = useLogbook();
   const { confirm } = usePrompts();
   const isDefault = useRecords((state) => findDefaultVehicle(state.vehicles)?.id === vehicle?.id);
-  const form = useDraft(toVehicleDraft(vehicle, isDefault), validateVehicleDraft);
+  const form = useDraft(
+    toVehicleDraft(vehicle ?? { type: initialType }, isDefault),
+    validateVehicleDraft,
+  );
   const leavePage = useLeaveGuard(form.isDirty);
 
   async function saveVehicle(): Promise<void> {
@@ -63,7 +75,8 @@ export function VehicleEditor({ vehicle }: { vehicle?: Vehicle }): ReactElement 
         columnCount={2}
         options={VEHICLE_TYPES}
         getLabel={(type) => t(`vehicles.types.${type}`)}
-        {...form.bind('type')}
+        value={form.draft.type}
+        onChange={(type) => form.change({ type, fuel: fitFuel(type, form.draft.fuel) })}
       />
       <AmountInput
         label={t('vehicles.shiftRent')}

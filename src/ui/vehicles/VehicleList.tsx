@@ -5,17 +5,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { DriverType } from '@/core/contract/profile';
 import type { Vehicle } from '@/core/contract/vehicle';
 import { formatHkd } from '@/core/money';
 import { findDefaultVehicle } from '@/core/vehicles';
 import { useRecords } from '@/hooks/useServices';
+import { joinParts } from '@/i18n/joinParts';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { CardList } from '@/ui/components/Card';
 import { MenuItem } from '@/ui/components/MenuItem';
 import { SectionHeading } from '@/ui/components/SectionHeading';
 import { Typography } from '@/ui/components/Typography';
 
-export function VehicleList(): ReactElement {
+/** `driverType` is a prop because Profile setup has not stored it yet. */
+export function VehicleList({ driverType }: { driverType: DriverType | undefined }): ReactElement {
   const { t } = useTranslation();
   const vehicles = useRecords((state) => state.vehicles);
   const defaultVehicle = findDefaultVehicle(vehicles);
@@ -25,7 +28,7 @@ export function VehicleList(): ReactElement {
     if (vehicle.shiftRentHkd)
       facts.push(t('vehicles.rentSummary', { amount: formatHkd(vehicle.shiftRentHkd) }));
     if (vehicle === defaultVehicle) facts.push(t('vehicles.default'));
-    return facts.join(' · ');
+    return joinParts(facts);
   }
 
   return (
@@ -50,7 +53,7 @@ export function VehicleList(): ReactElement {
         variant="secondary"
         icon={Plus}
         label={t('vehicles.add')}
-        onPress={() => router.navigate('/vehicle/new')}
+        onPress={() => router.navigate({ pathname: '/vehicle/new', params: { driverType } })}
       />
     </>
   );
