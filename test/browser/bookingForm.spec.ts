@@ -1,8 +1,10 @@
-import { DAY_MS, formatIsoDate } from '@/core/time';
+import { getReminderTime } from '@/core/bookings/schedule';
+import { DAY_MS, formatClockTime, formatIsoDate } from '@/core/time';
 
 import {
   addMinutesToNow,
   copyToClipboard,
+  readReminderTimes,
   readServerBookings,
   fillBookingForm,
   pickPickupTime,
@@ -92,16 +94,33 @@ test('a new booking cannot be in the past', async ({ phone, account }) => {
   await expect(phone.getText('The pickup must be in the future')).toBeVisible();
 });
 
-test('the form says that a lead time has passed, until a shorter one is chosen', async ({
+test('the form says that a lead time has passed, and saves a shorter one', async ({
   phone,
   account,
 }) => {
+  const pickupAt = addMinutesToNow(25);
+  const fireAt = getReminderTime({ pickupAt, reminderMin: 15 });
   await phone.signIn(account.email);
   await phone.tapButton('Add booking');
-  await fillBookingForm(phone, addMinutesToNow(25));
-  await expect(phone.getText('this reminder will not ring')).toBeVisible();
-  await phone.chooseOption('15 min');
-  await expect(phone.getText('this reminder will not ring')).toBeHidden();
+  await fillBookingForm(phone, pickupAt);
+  await expect(phone.getText('has already passed')).toContainText(formatClockTime(fireAt));
+  await phone.tapButton('Save');
+  await expect.poll(() => readReminderTimes(phone)).toEqual([fireAt]);
+});
+
+test('editing the note after the reminder has rung keeps its lead time', async ({
+  phone,
+  account,
+}) => {
+  await uploadBooking(account, { pickupAt: addMinutesToNow(20), reminderMin: 30 });
+  await phone.signIn(account.email);
+  await phone.getByTestId('next-booking').click();
+  await phone.tapButton('Edit');
+  await phone.fillField('Note', 'Two suitcases');
+  await phone.tapButton('Save');
+  await expect
+    .poll(() => readServerBookings(account))
+    .toMatchObject([{ note: 'Two suitcases', reminderMin: 30 }]);
 });
 
 test('a pickup close to another gets a warning, and a double tap saves it once', async ({

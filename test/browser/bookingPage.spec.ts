@@ -10,6 +10,8 @@ import { expect, test } from '../support/browser';
 import { publishItems } from '../support/info';
 import { buildShift, buildVehicle } from '../support/records';
 
+const AIRPORT_PICKUP = { pickupAddress: 'Airport', dropoffAddress: 'Central', flightNo: 'CX505' };
+
 async function openNextBooking(phone, account) {
   await phone.signIn(account.email);
   await phone.getByTestId('next-booking').filter({ hasText: '→' }).click();
@@ -100,7 +102,7 @@ test('the confirmation is in both languages, without the private note', async ({
     '乘客 Passenger: Ms Lee',
     '上車 From: City One Shatin',
     '落車 To: Airport',
-    '車資 Price: HK$350',
+    '車費 Price: HK$350',
     '車牌 Plate: UX 2718',
     '司機 Driver: Chan',
   ]);
@@ -150,7 +152,11 @@ test('a delayed code share moves the pickup and its reminder, once, when asked',
       hall: 'A',
     },
   ]);
-  await uploadBooking(account, { flightNo: 'JL7045', pickupAt: addToSchedule(40) });
+  await uploadBooking(account, {
+    ...AIRPORT_PICKUP,
+    flightNo: 'JL7045',
+    pickupAt: addToSchedule(40),
+  });
   await openNextBooking(phone, account);
   await expect(phone.getByTestId('booking-flight')).toContainText(/Delayed to.*Hall A.*Updated/i);
   await expect.poll(() => readReminderTimes(phone)).toEqual([addToSchedule(10)]);
@@ -162,3 +168,40 @@ test('a delayed code share moves the pickup and its reminder, once, when asked',
     .poll(() => readServerBookings(account))
     .toMatchObject([{ flightArrivalAt: addToSchedule(55) }]);
 });
+
+const publishArrival = (server, fields) =>
+  publishItems(server, 'flight', [{ title: { en: 'Tokyo' }, flightNos: ['CX505'], ...fields }]);
+
+test('a pickup moved earlier than its lead time still gets a reminder', async ({
+  phone,
+  account,
+  server,
+}) => {
+  const [scheduledAt, estimatedAt] = [addMinutesToNow(60), addMinutesToNow(25)];
+  await publishArrival(server, { scheduledAt, estimatedAt, status: 'estimated' });
+  await uploadBooking(account, { ...AIRPORT_PICKUP, pickupAt: scheduledAt, reminderMin: 30 });
+  await openNextBooking(phone, account);
+  await phone.tapButton(`Move pickup to ${formatClockTime(estimatedAt)}`);
+  await expect
+    .poll(() => readReminderTimes(phone))
+    .toEqual([toInstant(toMillis(estimatedAt) - 15 * MINUTE_MS)]);
+});
+
+for (const [status, estimatedMinutes, expectedText] of [
+  ['estimated', 180, 'Delayed to'],
+  ['cancelled', null, 'Cancelled'],
+]) {
+  test(`Home says "${expectedText}" above the keypad for the next booking's flight`, async ({
+    phone,
+    account,
+    server,
+  }) => {
+    const estimatedAt = estimatedMinutes && addMinutesToNow(estimatedMinutes);
+    await publishArrival(server, { scheduledAt: addMinutesToNow(90), estimatedAt, status });
+    await uploadBooking(account, AIRPORT_PICKUP);
+    await uploadOpenShift(account);
+    await phone.signIn(account.email);
+    await phone.getByTestId('keypad').waitFor();
+    await expect(phone.getByTestId('next-booking')).toContainText(expectedText);
+  });
+}

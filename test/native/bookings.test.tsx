@@ -6,14 +6,19 @@ import { prepareSignedInPorts, renderApp } from './renderApp';
 
 async function prepareBooking(portOverrides) {
   const { ports, driver } = await prepareSignedInPorts(portOverrides);
-  const booking = buildBooking({ pickupAt: addMinutesToNow(120), flightNo: 'CX505' });
+  const booking = buildBooking({
+    pickupAt: addMinutesToNow(120),
+    pickupAddress: 'Airport',
+    dropoffAddress: 'Central',
+    flightNo: 'CX505',
+  });
   await driver.logbook.bookings.create(booking.id, booking);
   return { ports, id: booking.id };
 }
 
 test.each([
-  ['/', /City One Shatin → Airport/],
-  ['/bookings', 'City One Shatin → Airport'],
+  ['/', /Airport → Central/],
+  ['/bookings', 'Airport → Central'],
   ['/booking/new', 'Pickup address'],
   ['/booking/choose?priceHkd=600', 'New booking'],
   ['/booking/:id', 'Mark as done'],

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findDefaultVehicle } from '@/core/vehicles';
 import { useRecords } from '@/hooks/useServices';
+import { joinParts } from '@/i18n/joinParts';
 import { HelpMenu } from '@/ui/account/HelpMenu';
 import { useSubscription } from '@/ui/account/useSubscription';
 import { CardList } from '@/ui/components/Card';
@@ -27,7 +28,7 @@ export default function MoreRoute(): ReactElement {
         <MenuItem
           icon={UserRound}
           title={t('more.profile')}
-          detail={[displayName, plate].filter(Boolean).join(' · ')}
+          detail={joinParts([displayName, plate])}
           onPress={() => router.navigate('/profile')}
         />
         <MenuItem

@@ -3,16 +3,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { selectUpcoming } from '@/core/bookings/schedule';
-import { formatRoute, joinParts } from '@/core/bookings/text';
+import { formatRoute } from '@/core/bookings/text';
 import { formatHkd } from '@/core/money';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useServices';
+import { joinParts } from '@/i18n/joinParts';
 import type { PrefillParams } from '@/ui/bookings/form/usePrefill';
 import { useBookingText } from '@/ui/bookings/useBookingText';
 import { ActionButton } from '@/ui/components/ActionButton';
-import { Divider } from '@/ui/components/Card';
+import { CardList } from '@/ui/components/Card';
 import { MenuItem } from '@/ui/components/MenuItem';
 import { Page } from '@/ui/components/Page';
 import { gap } from '@/ui/theme';
@@ -40,18 +42,24 @@ export default function ChooseBookingRoute(): ReactElement {
         data={selectUpcoming(bookings, now)}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ paddingHorizontal: gap.lg }}
-        ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
-          <MenuItem
-            title={joinParts([formatDayAndTime(item.pickupAt), item.passengerName])}
-            detail={joinParts([
-              formatRoute(item),
-              item.priceHkd !== null && formatHkd(item.priceHkd),
-            ])}
-            onPress={() =>
-              router.replace({ pathname: '/booking/[id]/edit', params: { ...price, id: item.id } })
-            }
-          />
+          <View style={{ paddingBottom: gap.sm }}>
+            <CardList>
+              <MenuItem
+                title={joinParts([formatDayAndTime(item.pickupAt), item.passengerName])}
+                detail={joinParts([
+                  formatRoute(item),
+                  item.priceHkd !== null && formatHkd(item.priceHkd),
+                ])}
+                onPress={() =>
+                  router.replace({
+                    pathname: '/booking/[id]/edit',
+                    params: { ...price, id: item.id },
+                  })
+                }
+              />
+            </CardList>
+          </View>
         )}
       />
     </Page>

@@ -1,6 +1,8 @@
 import type { Booking } from '../contract/booking';
 import { normalizeFlightNumber } from '../contract/flightNumber';
 import { getArrivalAt, type Flight } from '../info/flights';
+import { foldVariants } from '../paste/patterns';
+import { isAirport } from '../paste/places';
 import { HOUR_MS, MINUTE_MS, toInstant, toMillis, type Instant } from '../time';
 
 /** Half a day, so that a daily flight never matches the arrival of another day. */
@@ -14,6 +16,12 @@ export interface PickupMove {
   offsetMs: number;
   pickupAt: Instant;
   flightArrivalAt: Instant;
+}
+
+/** False for a trip to the airport, whose pickup must not follow an arrival of the same number. */
+export function hasArrivingFlight({ flightNo, pickupAddress, dropoffAddress }: Booking): boolean {
+  const isAtAirport = (address: string | null): boolean => isAirport(foldVariants(address ?? ''));
+  return Boolean(flightNo) && (isAtAirport(pickupAddress) || !isAtAirport(dropoffAddress));
 }
 
 /** The arrival nearest in time that has the booking's flight number, as its own or a code share. */
@@ -47,6 +55,20 @@ export function proposePickupMove(booking: FlightBooking, flight: Flight): Picku
 }
 
 /**
+ * `flightArrivalAt` for a flight number just entered. A pickup no earlier than a delayed arrival
+ * already allows for the delay. An earlier one was set from the schedule.
+ */
+export function findInitialArrival(
+  booking: Omit<FlightBooking, 'flightArrivalAt'>,
+  flights: readonly Flight[],
+): Instant | null {
+  const flight = findBookedFlight(flights, { ...booking, flightArrivalAt: null });
+  if (!flight) return null;
+  const arrivalAt = getArrivalAt(flight);
+  return arrivalAt > flight.scheduledAt && booking.pickupAt >= arrivalAt ? arrivalAt : null;
+}
+
+/**
  * The change of `flightArrivalAt` that goes with an edit. A pickup time set by hand already allows
  * for the arrival as now known, so the same delay must not be offered on top of it.
  */
@@ -56,7 +78,9 @@ export function rebaseArrival(
   flights: readonly Flight[],
 ): Partial<FlightBooking> {
   const edited = { ...booking, ...changes, flightArrivalAt: null };
-  if (edited.flightNo !== booking.flightNo) return { flightArrivalAt: null };
+  if (edited.flightNo !== booking.flightNo) {
+    return { flightArrivalAt: findInitialArrival(edited, flights) };
+  }
   if (edited.pickupAt === booking.pickupAt) return {};
   const flight = findBookedFlight(flights, edited);
   return { flightArrivalAt: flight ? getArrivalAt(flight) : null };

@@ -1,4 +1,4 @@
-import type { Booking } from '../contract/booking';
+import { REMINDER_MINUTES, type Booking } from '../contract/booking';
 import { HOUR_MS, MINUTE_MS, toInstant, toMillis, type Instant, type Time } from '../time';
 
 const AUTO_DONE_DELAY_MS = 6 * HOUR_MS;
@@ -46,6 +46,18 @@ export function getLockScreenSpan(booking: Booking): { startMs: number; endMs: n
 
 export function getReminderTime(booking: { pickupAt: Time; reminderMin: number }): Instant {
   return toInstant(toMillis(booking.pickupAt) - booking.reminderMin * MINUTE_MS);
+}
+
+/** `reminderMin` or, if that reminder's time has passed, the longest shorter lead that still rings. */
+export function fitReminderLead(
+  { pickupAt, reminderMin }: Pick<Booking, 'pickupAt' | 'reminderMin'>,
+  now: number,
+): Booking['reminderMin'] {
+  const futureLeads = REMINDER_MINUTES.filter(
+    (lead) =>
+      lead <= reminderMin && toMillis(getReminderTime({ pickupAt, reminderMin: lead })) > now,
+  );
+  return futureLeads.at(-1) ?? reminderMin;
 }
 
 /** The first other upcoming booking whose pickup is close to that of `booking`. */

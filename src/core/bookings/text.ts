@@ -4,8 +4,3 @@ import type { Booking } from '../contract/booking';
 export function formatRoute({ pickupAddress, dropoffAddress }: Booking): string {
   return dropoffAddress ? `${pickupAddress} → ${dropoffAddress}` : pickupAddress;
 }
-
-/** Joins the parts that are present with a middle dot. */
-export function joinParts(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

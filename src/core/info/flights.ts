@@ -67,7 +67,8 @@ export function countArrivalsByHalfHour(
 
 /**
  * Finds flights by the first of these that matches any: a whole number (code shares included), its
- * digits alone, the start of a number, the origin. Recent and coming arrivals are listed first.
+ * digits alone, the start of the operator's number, the start of any number, the origin. Recent and
+ * coming arrivals are listed first.
  */
 export function searchFlights(flights: readonly Flight[], query: string, now: number): Flight[] {
   // `CX 00` is on its way to `CX 005`, so it stands for the airline alone.
@@ -81,6 +82,7 @@ export function searchFlights(flights: readonly Flight[], query: string, now: nu
   const matches = [
     filterByNumber((flightNo) => flightNo === text),
     filterByNumber((flightNo) => flightNo.slice(2) === digits),
+    flights.filter(({ flightNos }) => flightNos[0]?.startsWith(text)),
     filterByNumber((flightNo) => flightNo.startsWith(text) || flightNo.startsWith(digits, 2)),
     filterByOrigin(flights, query),
   ].find((candidates) => candidates.length > 0);

@@ -20,9 +20,10 @@ export const bookingForm = defineMessages({
     leadNone: 'On time',
     leadMinutes: '{{minutes}} min',
     leadPassed:
-      '{{time}} has already passed, so this reminder will not ring. Choose a shorter one.',
+      '{{minutes}} min before pickup has already passed. The reminder will ring at {{time}}.',
     useSuggestion: 'Use {{text}}',
     paste: 'Paste message',
+    pasteShort: 'Paste',
     pasteEmptyTitle: 'No message to paste',
     pasteEmptyMessage:
       'In WhatsApp, press and hold the booking message and choose Copy. Then come back and paste it.',
@@ -37,12 +38,12 @@ export const bookingForm = defineMessages({
   zh: {
     editTitle: '修改預約',
     fields: {
-      pickupAt: '接客',
+      pickupAt: '上車',
       pickupAddress: '上車地點',
       dropoffAddress: '落車地點',
       passengerName: '乘客稱呼',
       passengerPhone: '電話',
-      priceHkd: '車資',
+      priceHkd: '車費',
       priceMode: '收費方式',
       flightNo: '航班編號',
       reminderMin: '提早提醒',
@@ -52,9 +53,10 @@ export const bookingForm = defineMessages({
     flightHint: '接機適用，預約會顯示航班抵港時間。',
     leadNone: '準時',
     leadMinutes: '{{minutes}} 分鐘',
-    leadPassed: '已經過了 {{time}}，這個提醒不會響。請選短一點的時間。',
+    leadPassed: '距離接客已不足 {{minutes}} 分鐘，提醒會改在 {{time}} 響。',
     useSuggestion: '填入{{text}}',
     paste: '貼上訊息',
+    pasteShort: '貼上',
     pasteEmptyTitle: '沒有訊息可以貼上',
     pasteEmptyMessage: '請在 WhatsApp 長按預約訊息，選「複製」，再回來貼上。',
     pasteTooLongTitle: '訊息太長',

@@ -1,6 +1,5 @@
 import type { i18n as I18n } from 'i18next';
 
-import { joinParts } from '@/core/bookings/text';
 import type { Booking } from '@/core/contract/booking';
 import { LOCALES } from '@/core/contract/profile';
 import { formatHkd } from '@/core/money';
@@ -8,6 +7,7 @@ import { formatClockTime } from '@/core/time';
 import { findDefaultVehicle } from '@/core/vehicles';
 import type { RecordState } from '@/db/recordState';
 import { getFormats } from '@/i18n/formats';
+import { joinParts } from '@/i18n/joinParts';
 
 /** The message for the passenger, in both languages. The driver's note is private and left out. */
 export function buildConfirmation(

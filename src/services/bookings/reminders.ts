@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
 import { getReminderTime } from '@/core/bookings/schedule';
-import { formatRoute, joinParts } from '@/core/bookings/text';
+import { formatRoute } from '@/core/bookings/text';
 import type { Booking } from '@/core/contract/booking';
 import { formatClockTime, MINUTE_MS, SECOND_MS, toInstant, type Instant } from '@/core/time';
+import { joinParts } from '@/i18n/joinParts';
 
 import type { PhoneContext } from '../context';
 import type { NotificationAccess } from '../notifications/access';

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findClash } from '@/core/bookings/schedule';
-import { formatRoute, joinParts } from '@/core/bookings/text';
+import { formatRoute } from '@/core/bookings/text';
 import type { Booking } from '@/core/contract/booking';
 import { formatClockTime } from '@/core/time';
 import { useRecords } from '@/hooks/useServices';
+import { joinParts } from '@/i18n/joinParts';
 import { Notice } from '@/ui/components/Notice';
 
 interface ClashNoticeProps {

@@ -4,20 +4,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { hasArrivingFlight } from '@/core/bookings/flight';
 import { findNextBooking } from '@/core/bookings/schedule';
-import { formatRoute, joinParts } from '@/core/bookings/text';
+import { formatRoute } from '@/core/bookings/text';
+import type { Booking } from '@/core/contract/booking';
+import { hasArrivalTime } from '@/core/info/flights';
 import { DAY_MS, toMillis } from '@/core/time';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useServices';
+import { joinParts } from '@/i18n/joinParts';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Card } from '@/ui/components/Card';
 import { Inline } from '@/ui/components/Inline';
 import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
+import { useFlightStatusLabel } from '@/ui/info/flights/useFlightStatusLabel';
 import { corner, gap, usePalette } from '@/ui/theme';
 
 import { BookedFlightLine } from './flight/BookedFlightLine';
+import { useBookedFlight } from './flight/useBookedFlight';
 import { useBookingText } from './useBookingText';
+
+/** Home stays open for hours, so it polls arrivals only for a pickup within a day. */
+function isFlightNear(booking: Booking, now: number): boolean {
+  return hasArrivingFlight(booking) && toMillis(booking.pickupAt) < now + DAY_MS;
+}
 
 /** On Home with no shift open. */
 export function NextBookingCard(): ReactElement {
@@ -43,8 +54,6 @@ export function NextBookingCard(): ReactElement {
       </Card>
     );
   }
-  // Home stays open for hours, so it polls arrivals only for a pickup within a day.
-  const isFlightNear = Boolean(booking.flightNo) && toMillis(booking.pickupAt) < now + DAY_MS;
   return (
     <Card style={styles.frame}>
       <Tappable
@@ -63,21 +72,26 @@ export function NextBookingCard(): ReactElement {
           {joinParts([formatRoute(booking), booking.passengerName])}
         </Typography>
       </Tappable>
-      {isFlightNear && <BookedFlightLine booking={booking} />}
+      {isFlightNear(booking, now) && <BookedFlightLine booking={booking} />}
     </Card>
   );
 }
 
-/** On Home above the keypad: one line, `TAP_SIZE` high. */
-export function NextBookingStrip(): ReactElement {
+interface StripProps {
+  booking: Booking | undefined;
+  now: number;
+  /** A second line, on a caution ground. */
+  caution?: string;
+}
+
+function Strip({ booking, now, caution }: StripProps): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const { formatDayAndTime } = useBookingText(now);
-  const booking = useRecords((state) => findNextBooking(state.bookings, now));
+  const palette = usePalette();
   return (
     <Tappable
       testID="next-booking"
-      style={[styles.strip, { backgroundColor: usePalette().card }]}
+      style={[styles.strip, { backgroundColor: caution ? palette.cautionGround : palette.card }]}
       onPress={() => router.navigate(booking ? `/booking/${booking.id}` : '/bookings')}
     >
       <Typography numberOfLines={1} color={booking ? 'ink' : 'quiet'} maxScale={1.3}>
@@ -88,8 +102,31 @@ export function NextBookingStrip(): ReactElement {
         )}
         {booking ? formatRoute(booking) : t('bookings.noneUpcoming')}
       </Typography>
+      {caution !== undefined && (
+        <Typography variant="captionStrong" color="caution" numberOfLines={1} maxScale={1.3}>
+          {caution}
+        </Typography>
+      )}
     </Tappable>
   );
+}
+
+function FlightStrip({ booking, now }: { booking: Booking; now: number }): ReactElement {
+  const getStatusLabel = useFlightStatusLabel();
+  const { flight, move } = useBookedFlight(booking);
+  const needsAttention = flight && (move !== null || !hasArrivalTime(flight));
+  const caution = needsAttention
+    ? joinParts([getStatusLabel(flight), booking.flightNo])
+    : undefined;
+  return <Strip booking={booking} now={now} caution={caution} />;
+}
+
+/** On Home above the keypad, `TAP_SIZE` high at the ordinary text size. */
+export function NextBookingStrip(): ReactElement {
+  const now = useNow();
+  const booking = useRecords((state) => findNextBooking(state.bookings, now));
+  if (booking && isFlightNear(booking, now)) return <FlightStrip booking={booking} now={now} />;
+  return <Strip booking={booking} now={now} />;
 }
 
 const styles = StyleSheet.create({

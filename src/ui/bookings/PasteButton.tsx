@@ -9,8 +9,14 @@ import { ActionButton } from '@/ui/components/ActionButton';
 import { usePrompts } from '@/ui/components/Prompt';
 import { useAction } from '@/ui/interaction/useAction';
 
+interface PasteButtonProps {
+  disabled?: boolean;
+  /** Narrow enough to stay beside a page title under large text. */
+  isCompact?: boolean;
+}
+
 /** Opens the form for a new booking, filled from the message on the clipboard. */
-export function PasteButton({ disabled }: { disabled?: boolean }): ReactElement {
+export function PasteButton({ disabled, isCompact }: PasteButtonProps): ReactElement {
   const { t } = useTranslation();
   const { readClipboardText } = usePorts();
   const { pastedMessage } = useDriver().bookings;
@@ -35,9 +41,10 @@ export function PasteButton({ disabled }: { disabled?: boolean }): ReactElement 
 
   return (
     <ActionButton
-      variant="pill"
+      variant={isCompact ? 'link' : 'pill'}
       icon={ClipboardPaste}
-      label={t('bookingForm.paste')}
+      label={t(isCompact ? 'bookingForm.pasteShort' : 'bookingForm.paste')}
+      aria-label={t('bookingForm.paste')}
       onPress={paste.run}
       disabled={disabled}
       isBusy={paste.isBusy}

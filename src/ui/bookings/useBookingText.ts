@@ -10,6 +10,7 @@ import {
   type Instant,
 } from '@/core/time';
 import { useFormats } from '@/hooks/useFormats';
+import { findDayName } from '@/i18n/dayNames';
 
 interface BookingText {
   /** `Today`, `Tomorrow` or `Sat 9 Jan`, and with the year if that is not this one. */
@@ -28,19 +29,14 @@ export function useBookingText(now: number): BookingText {
   const { formatDay, formatDate, formatDuration } = useFormats();
   const today = formatIsoDate(now);
 
-  function findDayName(at: Instant): string | undefined {
-    if (formatIsoDate(at) === today) return t('bookings.today');
-    return formatIsoDate(at) === formatIsoDate(now + DAY_MS) ? t('bookings.tomorrow') : undefined;
-  }
-
   const formatCalendarDay = (at: Instant): string =>
     formatIsoDate(at).slice(0, 4) === today.slice(0, 4) ? formatDay(at) : formatDate(at);
-  const formatShortDay = (at: Instant): string => findDayName(at) ?? formatCalendarDay(at);
+  const formatShortDay = (at: Instant): string => findDayName(t, at, now) ?? formatCalendarDay(at);
 
   return {
     formatShortDay,
     formatFullDay(at) {
-      const [name, day] = [findDayName(at), formatCalendarDay(at)];
+      const [name, day] = [findDayName(t, at, now), formatCalendarDay(at)];
       return name ? t('bookings.namedDay', { name, day }) : day;
     },
     formatDayAndTime: (at) =>

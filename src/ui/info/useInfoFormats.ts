@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { pickText, type Bilingual } from '@/core/contract/bilingual';
 import { DAY_MS, formatClockTime, formatIsoDate, toMillis, type Time } from '@/core/time';
 import { useFormats } from '@/hooks/useFormats';
+import { findDayName } from '@/i18n/dayNames';
 
 interface InfoFormats {
   /** The text in the driver's language, or in the other where that is missing. */
@@ -39,10 +40,7 @@ export function useInfoFormats(): InfoFormats {
       const { figure, unit } = splitDistance(distanceM);
       return `${figure} ${unit}`;
     },
-    formatRelativeDay(time, now) {
-      if (isSameDay(time, now)) return t('info.today');
-      return isSameDay(time, now + DAY_MS) ? t('info.tomorrow') : formatDay(time);
-    },
+    formatRelativeDay: (time, now) => findDayName(t, time, now) ?? formatDay(time),
     formatDatedTime: (time, now) =>
       `${isSameDay(time, now) ? '' : `${formatMonthDay(time)} `}${formatClockTime(time)}`,
     formatComingTime: (time, now) =>

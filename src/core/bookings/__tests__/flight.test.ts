@@ -2,7 +2,13 @@ import * as fc from 'fast-check';
 
 import { buildBooking, toHongKongInstant } from '../../../../test/support/records';
 import { MINUTE_MS, toInstant, toMillis } from '../../time';
-import { findBookedFlight, proposePickupMove, rebaseArrival } from '../flight';
+import {
+  findBookedFlight,
+  findInitialArrival,
+  hasArrivingFlight,
+  proposePickupMove,
+  rebaseArrival,
+} from '../flight';
 
 const SCHEDULED_MS = toMillis(toHongKongInstant('2027-01-07 23:30'));
 const addMinutes = (minutes) => toInstant(SCHEDULED_MS + minutes * MINUTE_MS);
@@ -63,3 +69,29 @@ test.each([
 ])('the edit %j changes the arrival allowed for to %j', (changes, expected) => {
   expect(rebaseArrival(BOOKING, changes, [buildFlight(90)])).toEqual(expected);
 });
+
+test.each([
+  [120, undefined],
+  [40, addMinutes(130)],
+])(
+  'a new pickup %d minutes after the schedule of a flight 90 minutes late moves to %s',
+  (minutes, expected) => {
+    const flight = buildFlight(90);
+    const entered = { flightNo: 'CX505', pickupAt: addMinutes(minutes) };
+    const booking = { ...entered, flightArrivalAt: findInitialArrival(entered, [flight]) };
+    expect(proposePickupMove(booking, flight)?.pickupAt).toBe(expected);
+  },
+);
+
+test.each([
+  ['機場', '太古城', true],
+  ['Hall A', null, true],
+  ['Airport T1', 'Regal Airport Hotel', true],
+  ['太古城', '香港国际机场', false],
+  ['Central', 'Airport', false],
+])(
+  'a flight on a trip from %s to %s is an arrival: %s',
+  (pickupAddress, dropoffAddress, expected) => {
+    expect(hasArrivingFlight({ ...BOOKING, pickupAddress, dropoffAddress })).toBe(expected);
+  },
+);

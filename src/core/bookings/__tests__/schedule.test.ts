@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { buildBooking, toHongKongInstant } from '../../../../test/support/records';
 import { HOUR_MS, MINUTE_MS, toInstant, toMillis } from '../../time';
 import { buildListRows } from '../listRows';
-import { findClash, findNextBooking, getBookingStatus } from '../schedule';
+import { findClash, findNextBooking, fitReminderLead, getBookingStatus } from '../schedule';
 
 const NOW = toMillis(toHongKongInstant('2027-01-07 22:00'));
 const buildAhead = (minutes, fields) =>
@@ -62,4 +62,14 @@ test('every booking is in the list exactly once', async () => {
       expect(listedIds.sort()).toEqual(bookings.map(({ id }) => id).sort());
     }),
   );
+});
+
+test.each([
+  [40, 30, 30],
+  [90, 15, 15],
+  [30, 30, 15],
+  [10, 60, 0],
+  [-5, 30, 30],
+])('a pickup in %d minutes fits a lead of %d to %d', (minutes, reminderMin, expected) => {
+  expect(fitReminderLead(buildAhead(minutes, { reminderMin }), NOW)).toBe(expected);
 });

@@ -66,3 +66,9 @@ test.each([
   const flight = buildFlight(0, { status: 'estimated', estimatedAt: addMinutes(minutes) });
   expect(getEffectiveStatus(flight)).toBe(expectedStatus);
 });
+
+test("the start of a number finds that airline's own flights before code shares", () => {
+  const codeShare = buildFlight(5, { flightNos: ['UO781', 'CX5781'] });
+  const operated = buildFlight(30, { flightNos: ['CX567'] });
+  expect(searchFlights([codeShare, operated], 'cx5', NOW)).toEqual([operated]);
+});

@@ -14,7 +14,7 @@ export const alerts = defineMessages({
   zh: {
     topics: { traffic: '交通提示', airport: '機場提示' },
     hints: { traffic: '隧道或主要幹道封閉時通知你', airport: '大批航班即將抵港時通知你' },
-    permissionDenied: '要開啟此項，請先在手機設定允許通知。',
+    permissionDenied: '須先在手機設定允許通知。',
     raisedAt: '提示 · {{time}}',
     showAll: '顯示全部 {{count}} 則提示',
   },

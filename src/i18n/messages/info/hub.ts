@@ -32,8 +32,6 @@ export const info = defineMessages({
     sourceAsOf: 'Source: {{name}}, as of {{date}}',
     metres: 'm',
     kilometres: 'km',
-    today: 'Today',
-    tomorrow: 'Tomorrow',
   },
   zh: {
     kinds: {
@@ -66,7 +64,5 @@ export const info = defineMessages({
     sourceAsOf: '資料來源：{{name}}（截至 {{date}}）',
     metres: '米',
     kilometres: '公里',
-    today: '今日',
-    tomorrow: '明日',
   },
 });

@@ -107,7 +107,7 @@ export const fleets = defineMessages({
     call: 'Call {{phone}}',
   },
   zh: {
-    count_other: '{{count}} 支持牌車隊',
+    count_other: '持牌車隊共 {{count}} 支',
     types: { urban: '市區車隊', mixed: '混合車隊' },
     planned: '計劃有 {{size}} 部的士',
     call: '致電 {{phone}}',

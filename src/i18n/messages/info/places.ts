@@ -54,7 +54,7 @@ export const places = defineMessages({
       unavailable: '未能定位，請檢查手機是否已開啟定位。',
     },
     map: '地圖',
-    list: '列表',
+    list: '清單',
     showOnMap: '在地圖上顯示',
   },
 });
@@ -63,8 +63,8 @@ export const lpg = defineMessages({
   en: {
     lowest: 'From ${{price}}',
     lowestInMonth: 'From ${{price}} ({{month}})',
-    prices: 'A litre',
-    pricesOfMonth: 'A litre in {{month}}',
+    prices: 'Price per litre',
+    pricesOfMonth: 'Price per litre, {{month}}',
     otherMonth: 'These are not this month’s prices.',
     order: 'Sort by',
     orders: { price: 'Cheapest', distance: 'Nearest' },

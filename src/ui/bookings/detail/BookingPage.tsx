@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasArrivingFlight } from '@/core/bookings/flight';
 import { getBookingStatus } from '@/core/bookings/schedule';
 import type { Booking } from '@/core/contract/booking';
 import { useNow } from '@/hooks/useNow';
@@ -13,6 +14,7 @@ import { Typography } from '@/ui/components/Typography';
 
 import { ClashNotice } from '../ClashNotice';
 import { BookedFlightCard } from '../flight/BookedFlightCard';
+import { PickupMoveOffer } from '../flight/PickupMoveOffer';
 import { ReminderNotice } from '../ReminderNotice';
 import { BookingMenu } from './BookingMenu';
 import { MainAction } from './MainAction';
@@ -23,6 +25,7 @@ export function BookingPage({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const isUpcoming = getBookingStatus(booking, now) === 'upcoming';
+  const followsFlight = isUpcoming && hasArrivingFlight(booking);
   return (
     <Page
       title={t('bookings.title')}
@@ -36,11 +39,12 @@ export function BookingPage({ booking }: { booking: Booking }): ReactElement {
       }
       footer={<MainAction booking={booking} now={now} />}
     >
+      {followsFlight && <PickupMoveOffer booking={booking} />}
       <TripCard booking={booking} now={now} />
       <PassengerCard booking={booking} />
+      {followsFlight && <BookedFlightCard booking={booking} />}
       {isUpcoming && (
         <>
-          {booking.flightNo ? <BookedFlightCard booking={booking} /> : null}
           <ClashNotice booking={booking} now={now} />
           <ReminderNotice />
         </>

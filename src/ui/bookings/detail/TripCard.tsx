@@ -1,9 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasArrivingFlight } from '@/core/bookings/flight';
 import { getBookingStatus, getReminderTime } from '@/core/bookings/schedule';
 import type { Booking } from '@/core/contract/booking';
 import { formatHkd } from '@/core/money';
@@ -26,13 +28,12 @@ const STOPS = [
 export function TripCard({ booking, now }: { booking: Booking; now: number }): ReactElement {
   const { t } = useTranslation();
   const { formatFullDay, formatRelativeTime, formatReminder } = useBookingText(now);
-  const status = getBookingStatus(booking, now);
-  const isUpcoming = status === 'upcoming';
+  const isUpcoming = getBookingStatus(booking, now) === 'upcoming';
   return (
     <Card testID="booking-trip">
       <Inline spread wrap>
         <Typography color="quiet">{formatFullDay(booking.pickupAt)}</Typography>
-        <StatusLabel status={status} />
+        <StatusLabel booking={booking} now={now} />
       </Inline>
       <Inline spread wrap>
         <Typography variant="figureLarge" color={isUpcoming ? 'ink' : 'quiet'}>
@@ -50,6 +51,12 @@ export function TripCard({ booking, now }: { booking: Booking; now: number }): R
           </Typography>
         </Inline>
       ))}
+      {booking.flightNo && !hasArrivingFlight(booking) ? (
+        <IconCaption
+          icon={PlaneTakeoff}
+          text={t('bookingFlight.departure', { flightNo: booking.flightNo })}
+        />
+      ) : null}
       {isUpcoming && toMillis(getReminderTime(booking)) > now && (
         <IconCaption icon={Bell} text={formatReminder(booking)} />
       )}

@@ -2,13 +2,12 @@ import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinParts } from '@/core/bookings/text';
 import { pickText } from '@/core/contract/bilingual';
 import type { Booking } from '@/core/contract/booking';
 import { formatClockTime } from '@/core/time';
 import { useFormats } from '@/hooks/useFormats';
-import { ActionButton } from '@/ui/components/ActionButton';
-import { Card, Divider } from '@/ui/components/Card';
+import { joinParts } from '@/i18n/joinParts';
+import { Card } from '@/ui/components/Card';
 import { Glyph } from '@/ui/components/Glyph';
 import { Inline } from '@/ui/components/Inline';
 import { Tag } from '@/ui/components/Tag';
@@ -28,9 +27,9 @@ const NO_FLIGHT_MESSAGES = {
 
 export function BookedFlightCard({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { locale, formatDuration } = useFormats();
+  const { locale } = useFormats();
   const getStatusLabel = useFlightStatusLabel();
-  const { info, flight, move, acceptMove, declineMove } = useBookedFlight(booking);
+  const { info, flight } = useBookedFlight(booking);
 
   return (
     <Card testID="booking-flight">
@@ -47,32 +46,13 @@ export function BookedFlightCard({ booking }: { booking: Booking }): ReactElemen
               pickText(flight.title, locale),
               t('flights.scheduled', { time: formatClockTime(flight.scheduledAt) }),
               flight.hall && t('flights.hall', { hall: flight.hall }),
+              flight.belt && t('flights.belt', { belt: flight.belt }),
               flight.flightNos[0] !== booking.flightNo &&
                 t('bookingFlight.operatedAs', { flightNo: flight.flightNos[0] }),
             ])
           : t(NO_FLIGHT_MESSAGES[info.status])}
       </Typography>
       <UpdatedLine info={info} />
-      {move && (
-        <>
-          <Divider />
-          <Typography role="alert" variant="strong" color="caution">
-            {t(move.offsetMs > 0 ? 'bookingFlight.later' : 'bookingFlight.earlier', {
-              duration: formatDuration(Math.abs(move.offsetMs)),
-            })}
-          </Typography>
-          <ActionButton
-            variant="secondary"
-            label={t('bookingFlight.move', { time: formatClockTime(move.pickupAt) })}
-            onPress={() => acceptMove(move)}
-          />
-          <ActionButton
-            variant="link"
-            label={t('bookingFlight.keep', { time: formatClockTime(booking.pickupAt) })}
-            onPress={() => declineMove(move)}
-          />
-        </>
-      )}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { findBookedFlight, proposePickupMove, type PickupMove } from '@/core/bookings/flight';
+import { fitReminderLead } from '@/core/bookings/schedule';
 import type { Booking } from '@/core/contract/booking';
 import type { Flight } from '@/core/info/flights';
 import { useInfo, type Info } from '@/hooks/useInfo';
@@ -14,7 +15,7 @@ interface BookedFlight {
   declineMove(move: PickupMove): void;
 }
 
-/** Keeps arrivals refreshed while mounted, so use it only for a booking that has a flight. */
+/** Keeps arrivals refreshed while mounted, so use it only for a booking with an arriving flight. */
 export function useBookedFlight(booking: Booking): BookedFlight {
   const info = useInfo('flight');
   const flight = findBookedFlight(info.items, booking);
@@ -24,7 +25,11 @@ export function useBookedFlight(booking: Booking): BookedFlight {
     flight,
     move: flight ? proposePickupMove(booking, flight) : null,
     acceptMove: ({ pickupAt, flightArrivalAt }) =>
-      update.run(booking.id, { pickupAt, flightArrivalAt }),
+      update.run(booking.id, {
+        pickupAt,
+        flightArrivalAt,
+        reminderMin: fitReminderLead({ ...booking, pickupAt }, info.now),
+      }),
     declineMove: ({ flightArrivalAt }) => update.run(booking.id, { flightArrivalAt }),
   };
 }

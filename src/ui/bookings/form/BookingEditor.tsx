@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { toBookingDraft, validateBookingDraft } from '@/core/bookings/bookingForm';
-import { rebaseArrival } from '@/core/bookings/flight';
+import { findInitialArrival, rebaseArrival } from '@/core/bookings/flight';
+import { fitReminderLead } from '@/core/bookings/schedule';
 import type { Booking } from '@/core/contract/booking';
 import { useDraft } from '@/hooks/useDraft';
-import { useCachedItems } from '@/hooks/useInfo';
+import { useInfo } from '@/hooks/useInfo';
 import { useLogbook, usePorts } from '@/hooks/useServices';
 import { useNow } from '@/hooks/useNow';
 import { FormPage } from '@/ui/components/FormPage';
@@ -28,10 +29,10 @@ export function BookingEditor({
   prefill: Prefill;
 }): ReactElement {
   const { t } = useTranslation();
-  const { uuid, haptics } = usePorts();
+  const { clock, uuid, haptics } = usePorts();
   const { bookings } = useLogbook();
   const now = useNow();
-  const flights = useCachedItems('flight');
+  const flights = useInfo('flight').items;
   const requestReminderAccess = useReminderAccessRequest();
   const [bookingId] = useState(() => booking?.id ?? uuid());
   // Kept after a blur, so that the suggestions stay when the driver puts the keyboard away.
@@ -47,21 +48,27 @@ export function BookingEditor({
   const doubtfulFields =
     message?.doubtfulFields.filter((field) => form.draft[field] === edits[field]) ?? [];
 
+  const isRescheduled =
+    form.draft.pickupAt !== booking?.pickupAt || form.draft.reminderMin !== booking.reminderMin;
+
   async function saveBooking(): Promise<void> {
     const submission = form.submit();
     if (!submission) return;
     const { values, changes } = submission;
+    const lead = isRescheduled && { reminderMin: fitReminderLead(values, clock.now()) };
     if (booking) {
       await bookings.update(bookingId, {
         ...changes,
+        ...lead,
         ...('priceHkd' in changes && { priceMode: values.priceMode }),
         ...rebaseArrival(booking, changes, flights),
       });
     } else {
-      await bookings.create(bookingId, { ...values, flightArrivalAt: null });
+      const flightArrivalAt = findInitialArrival(values, flights);
+      await bookings.create(bookingId, { ...values, ...lead, flightArrivalAt });
     }
     haptics.signalSuccess();
-    await requestReminderAccess(values);
+    await requestReminderAccess({ ...values, ...lead });
     leavePage();
   }
 
@@ -90,6 +97,7 @@ export function BookingEditor({
         form={form}
         bookingId={bookingId}
         now={now}
+        isRescheduled={isRescheduled}
         message={message}
         doubtfulFields={doubtfulFields}
         onFocusField={setActiveField}

@@ -18,6 +18,8 @@ interface BookingFieldsProps {
   form: DraftForm<BookingDraft, BookingFormValues>;
   bookingId: string;
   now: number;
+  /** False while the pickup time and the lead are as stored, so that saving sets no new reminder. */
+  isRescheduled: boolean;
   message: PastedBooking | undefined;
   doubtfulFields: readonly (keyof BookingDraft)[];
   onFocusField(field: TextFieldName): void;
@@ -27,6 +29,7 @@ export function BookingFields({
   form,
   bookingId,
   now,
+  isRescheduled,
   message,
   doubtfulFields,
   onFocusField,
@@ -62,7 +65,11 @@ export function BookingFields({
       {draft.pickupAt !== null && (
         <ClashNotice booking={{ id: bookingId, pickupAt: draft.pickupAt }} now={now} />
       )}
-      <ReminderInput pickupAt={draft.pickupAt} now={now} {...form.bind('reminderMin')} />
+      <ReminderInput
+        pickupAt={isRescheduled ? draft.pickupAt : null}
+        now={now}
+        {...form.bind('reminderMin')}
+      />
       {renderTextField('pickupAddress')}
       {renderTextField('dropoffAddress')}
       {renderTextField('passengerName', { autoCapitalize: 'words' })}

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findNextOccurrence } from '@/core/bookings/bookingForm';
-import { joinParts } from '@/core/bookings/text';
 import type { PastedBooking } from '@/core/paste/parseBookingMessage';
 import {
   combineDateAndTime,
@@ -11,6 +10,7 @@ import {
   formatIsoDate,
   type Instant,
 } from '@/core/time';
+import { joinParts } from '@/i18n/joinParts';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Columns } from '@/ui/components/Columns';
 import { DateTimeInput } from '@/ui/components/DateTimeInput';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getReminderTime } from '@/core/bookings/schedule';
+import { fitReminderLead, getReminderTime } from '@/core/bookings/schedule';
 import { REMINDER_MINUTES, type Booking } from '@/core/contract/booking';
-import { formatClockTime, toMillis, type Instant } from '@/core/time';
+import { formatClockTime, type Instant } from '@/core/time';
 import { Notice } from '@/ui/components/Notice';
 import { OptionGroup } from '@/ui/components/OptionGroup';
 
@@ -24,8 +24,7 @@ export function ReminderInput({
 }: ReminderInputProps): ReactElement {
   const { t } = useTranslation();
   const obstacle = useReminderObstacle();
-  const fireAt =
-    pickupAt && toMillis(pickupAt) > now ? getReminderTime({ pickupAt, reminderMin: value }) : null;
+  const fittedLead = pickupAt ? fitReminderLead({ pickupAt, reminderMin: value }, now) : value;
   return (
     <>
       <OptionGroup
@@ -37,8 +36,13 @@ export function ReminderInput({
         value={value}
         onChange={onChange}
       />
-      {fireAt !== null && toMillis(fireAt) <= now && (
-        <Notice message={t('bookingForm.leadPassed', { time: formatClockTime(fireAt) })} />
+      {pickupAt !== null && fittedLead !== value && (
+        <Notice
+          message={t('bookingForm.leadPassed', {
+            minutes: value,
+            time: formatClockTime(getReminderTime({ pickupAt, reminderMin: fittedLead })),
+          })}
+        />
       )}
       {/* Exact alarms are asked for on saving. */}
       {obstacle !== 'inexact' && <ReminderNotice />}

@@ -5,9 +5,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { BookingDraft } from '@/core/bookings/bookingForm';
 import { findSuggestions, indexAddresses, indexPassengers } from '@/core/bookings/suggestions';
-import { joinParts } from '@/core/bookings/text';
 import { formatPhone } from '@/core/phone';
 import { useRecords } from '@/hooks/useServices';
+import { joinParts } from '@/i18n/joinParts';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { gap } from '@/ui/theme';
 

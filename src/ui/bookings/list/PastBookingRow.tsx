@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getBookingStatus } from '@/core/bookings/schedule';
-import { formatRoute, joinParts } from '@/core/bookings/text';
+import { formatRoute } from '@/core/bookings/text';
 import type { Booking } from '@/core/contract/booking';
 import { formatClockTime } from '@/core/time';
+import { joinParts } from '@/i18n/joinParts';
 import { Card } from '@/ui/components/Card';
 import { Inline } from '@/ui/components/Inline';
 import { Tappable } from '@/ui/components/Tappable';
@@ -28,7 +28,7 @@ export function PastBookingRow({ booking, now }: { booking: Booking; now: number
           <Typography variant="caption" color="quiet" numberOfLines={2}>
             {formatRoute(booking)}
           </Typography>
-          <StatusLabel status={getBookingStatus(booking, now)} />
+          <StatusLabel booking={booking} now={now} />
         </Inline>
       </Card>
     </Tappable>

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { hasArrivingFlight } from '@/core/bookings/flight';
 import { findClash, getReminderTime } from '@/core/bookings/schedule';
 import { formatRoute } from '@/core/bookings/text';
 import type { Booking } from '@/core/contract/booking';
@@ -35,7 +36,7 @@ export function UpcomingBookingCard({
   const isLargeText = useIsLargeText();
   const clash = useRecords((state) => findClash(state.bookings, booking, now));
   const name = booking.passengerName !== '' && (
-    <Typography variant="strong" numberOfLines={1}>
+    <Typography variant="strong" numberOfLines={isLargeText ? 2 : 1}>
       {booking.passengerName}
     </Typography>
   );
@@ -59,7 +60,7 @@ export function UpcomingBookingCard({
           )}
         </Inline>
         {isLargeText && name}
-        <Typography numberOfLines={3}>{formatRoute(booking)}</Typography>
+        <Typography numberOfLines={isLargeText ? 6 : 3}>{formatRoute(booking)}</Typography>
         <Inline spread wrap>
           {toMillis(getReminderTime(booking)) > now ? (
             <IconCaption icon={Bell} text={formatReminder(booking)} />
@@ -67,7 +68,7 @@ export function UpcomingBookingCard({
             <IconCaption icon={Clock} color="link" text={formatRelativeTime(booking.pickupAt)} />
           )}
           {booking.priceMode === 'hourly' && <IconCaption text={t('bookings.priceModes.hourly')} />}
-          <StatusLabel status="upcoming" />
+          <StatusLabel booking={booking} now={now} />
         </Inline>
         {clash && (
           <IconCaption
@@ -77,7 +78,7 @@ export function UpcomingBookingCard({
           />
         )}
       </Tappable>
-      {booking.flightNo ? <BookedFlightLine booking={booking} /> : null}
+      {hasArrivingFlight(booking) && <BookedFlightLine booking={booking} />}
     </Card>
   );
 }

@@ -16,7 +16,7 @@ import { useIsLargeText } from '@/ui/theme';
 import { useInfoFormats } from '../useInfoFormats';
 
 /** More would push the cards off the first screen. */
-const COLLAPSED_ALERT_COUNT = 2;
+const COLLAPSED_ALERT_COUNT = 1;
 
 export function RecentAlerts(): ReactElement | null {
   const { t } = useTranslation();

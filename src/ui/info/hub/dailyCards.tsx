@@ -49,6 +49,9 @@ export function LpgCard(): ReactElement {
   return <HubCard info={info} headline={headline} />;
 }
 
+/** The `(Arena)` of `Hong Kong Coliseum (Arena)`, for which the card has no room. */
+const HALL_SUFFIX = /\s*[(（][^()（）]*[)）]$/;
+
 export function EventCard(): ReactElement {
   const { t } = useTranslation();
   const { localize, formatRelativeDay } = useInfoFormats();
@@ -57,7 +60,8 @@ export function EventCard(): ReactElement {
 
   function getHeadline(): string {
     if (!first) return t('events.noneComing');
-    const venue = localize(first.event.venue) || localize(first.event.title);
+    const venue =
+      localize(first.event.venue).replace(HALL_SUFFIX, '') || localize(first.event.title);
     const endAt = first.occurrences[0]?.endAt;
     return endAt && first.group.endsWith('Today')
       ? t('events.venueEnds', { venue, time: formatClockTime(endAt) })

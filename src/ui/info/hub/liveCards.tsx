@@ -5,6 +5,7 @@ import { hasQueueLevel, listCrossings } from '@/core/info/border';
 import { findFastestJourneys } from '@/core/info/journeys';
 import { listCurrentTraffic } from '@/core/info/traffic';
 import { useInfo } from '@/hooks/useInfo';
+import { joinParts } from '@/i18n/joinParts';
 
 import { ArrivalsChart, NextHourArrivals } from '../flights/ArrivalsChart';
 import { useHarbourBoard } from '../tunnels/useHarbourBoard';
@@ -28,9 +29,7 @@ export function TrafficCard(): ReactElement {
       info={info}
       isCaution
       title={t('traffic.cardTitle', { count: incidents.length })}
-      headline={[localize(title), closure && t(`traffic.closures.${closure}`)]
-        .filter(Boolean)
-        .join(' · ')}
+      headline={joinParts([localize(title), closure && t(`traffic.closures.${closure}`)])}
     />
   );
 }

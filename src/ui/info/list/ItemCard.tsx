@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinParts } from '@/i18n/joinParts';
 import { Card } from '@/ui/components/Card';
 import { Inline } from '@/ui/components/Inline';
 import { Typography } from '@/ui/components/Typography';
@@ -42,7 +43,7 @@ export function DetailLine({
 }: {
   parts: (string | null | undefined | false)[];
 }): ReactElement | null {
-  const text = parts.filter(Boolean).join(' · ');
+  const text = joinParts(parts);
   if (text === '') return null;
   return (
     <Typography variant="caption" color="quiet">

@@ -30,7 +30,7 @@ export function ListPreamble({ info, refreshButton }: ListPreambleProps): ReactE
   ];
   return (
     <>
-      <Inline spread wrap>
+      <Inline spread wrap style={{ marginBottom: -gap.sm }}>
         <UpdatedLine info={info} />
         {refreshButton}
       </Inline>

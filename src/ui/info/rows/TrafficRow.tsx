@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { TrafficItem } from '@/core/info/traffic';
 import { ActionButton } from '@/ui/components/ActionButton';
+import { Inline } from '@/ui/components/Inline';
 import { Tag } from '@/ui/components/Tag';
 import { Typography } from '@/ui/components/Typography';
+import { gap } from '@/ui/theme';
 
 import { DetailLine, ItemCard, TagRow } from '../list/ItemCard';
 import { useInfoFormats } from '../useInfoFormats';
@@ -18,6 +20,7 @@ export function TrafficRow({ item, now }: { item: TrafficItem; now: number }): R
   // The first paragraph says what is closed. The rest is mostly bus diversions.
   const [firstParagraph, ...otherParagraphs] = body.split('\n');
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [item.id]);
+  const canExpand = otherParagraphs.length > 0 && !isExpanded;
   return (
     <ItemCard title={title}>
       {item.closure && (
@@ -31,17 +34,19 @@ export function TrafficRow({ item, now }: { item: TrafficItem; now: number }): R
       {body !== '' && body !== title && (
         <Typography>{isExpanded ? body : firstParagraph}</Typography>
       )}
-      {otherParagraphs.length > 0 && !isExpanded && (
-        <ActionButton
-          variant="link"
-          label={t('traffic.readAll')}
-          onPress={() => setIsExpanded(true)}
-          style={{ alignSelf: 'flex-start' }}
+      <Inline spread wrap style={canExpand && { marginVertical: -gap.sm }}>
+        <DetailLine
+          parts={[item.validFrom && formatDatedTime(item.validFrom, now), localize(item.district)]}
         />
-      )}
-      <DetailLine
-        parts={[item.validFrom && formatDatedTime(item.validFrom, now), localize(item.district)]}
-      />
+        {canExpand && (
+          <ActionButton
+            variant="link"
+            label={t('traffic.readAll')}
+            onPress={() => setIsExpanded(true)}
+            style={{ marginLeft: 'auto' }}
+          />
+        )}
+      </Inline>
     </ItemCard>
   );
 }
