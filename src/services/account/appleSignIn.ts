@@ -26,6 +26,5 @@ export async function signInWithApple({
     return 'appleEmailUnverified';
   }
   if (reply.kind !== 'ok') return 'appleFailed';
-  await session.signIn(reply.value);
-  return null;
+  return session.signIn(reply.value);
 }
