@@ -3,7 +3,14 @@ import { z } from 'zod';
 export class SettingsError extends Error {}
 
 export const databaseSettingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address')
+    // A Unix socket's address has no host, which URL would refuse.
+    .refine(
+      (url) => URL.canParse(url.replace('@/', '@host/')),
+      'expected special characters in the password to be percent-encoded',
+    ),
 });
 
 export const apiSettingsSchema = databaseSettingsSchema.extend({
@@ -11,8 +18,8 @@ export const apiSettingsSchema = databaseSettingsSchema.extend({
   MAIL_FROM: z.string().includes('@', { error: 'expected an e-mail address' }),
   AUTH_SECRET: z.string().min(32, 'expected at least 32 characters'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  PORT: z.coerce.number('expected a whole number').int().min(0).max(65_535).default(8787),
+  TRUSTED_PROXY_COUNT: z.coerce.number('expected a whole number').int().min(0).default(0),
 });
 
 /** Reads settings from the environment. The error names each bad setting, never its value. */

@@ -55,7 +55,11 @@ export async function revokeSession({ database, now }: ApiParts, tokenHash: stri
     .where(eq(sessions.tokenHash, tokenHash));
 }
 
-export function requireSession({ database, now }: ApiParts): MiddlewareHandler<SignedInEnv> {
+export function requireSession({
+  database,
+  logger,
+  now,
+}: ApiParts): MiddlewareHandler<SignedInEnv> {
   const sessionQuery = database
     .select({
       tokenHash: sessions.tokenHash,
@@ -76,7 +80,11 @@ export function requireSession({ database, now }: ApiParts): MiddlewareHandler<S
   // Requests that arrive in one turn of the event loop share a query. Nothing is cached.
   const sessionLoader = new DataLoader(
     async (tokenHashes: readonly string[]) => {
-      const rows = await sessionQuery.execute({ tokenHashes });
+      const rows = await sessionQuery.execute({ tokenHashes }).catch((error: unknown) => {
+        logger.error({ error }, 'session lookup failed');
+        // Unlike a 500, this makes a phone back off instead of trying its next record.
+        throw new ApiError(503, 'database_unavailable');
+      });
       const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
       return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash));
     },

@@ -14,6 +14,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without listeners, a PostgreSQL restart raises an uncaught 'error' event on idle clients
   // (through the pool) and on checked-out ones.

@@ -4,7 +4,11 @@ import type { AddressInfo } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
 
+import { SettingsError } from '../settings';
+
 const SHUTDOWN_TIMEOUT_MS = 5000;
+/** Longer than a proxy's idle timeout, so that it never reuses a connection as this side closes it. */
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 
 export interface Listener {
   url: string;
@@ -17,8 +21,15 @@ export async function startListener(
   host: string,
   port: number,
 ): Promise<Listener> {
-  const server = createServer(getRequestListener(app.fetch)).listen(port, host);
-  await once(server, 'listening');
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    getRequestListener(app.fetch),
+  ).listen(port, host);
+  await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new SettingsError(
+      `Cannot listen on ${host}:${port} (${error.code}). Is another process using it?`,
+    );
+  });
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     async close() {

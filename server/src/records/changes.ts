@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gt, inArray, isNull } from 'drizzle-orm';
+import { and, between, desc, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { ChangesPage } from '@/core/contract/changes';
 import { DAY_MS, toInstant } from '@/core/time';
@@ -9,12 +9,14 @@ import type { Database, Queryable } from '../database/connection';
 import { ApiError } from '../http/errors';
 import { readBookings } from './bookings';
 import { readProfile } from './profiles';
-import { readShifts } from './shiftRows';
+import { readShifts, SHIFT_LINE_COUNT } from './shiftRows';
 import { bookings, profiles, shifts, vehicles } from './tables';
 import { readVehicles } from './vehicles';
 
 /** The phone stores a page in one call of at most 200 keys, and a shift takes two. */
 const PAGE_SIZE = 90;
+/** A page also ends once it holds this many lines, which bounds its size in bytes. */
+const PAGE_LINE_COUNT = 5000;
 const RECENT_RECORD_COUNT = 20;
 const SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
@@ -26,17 +28,25 @@ async function findNextPageStart(
   userId: string,
   after: number,
 ): Promise<number | undefined> {
-  const changeNumbers: number[] = [];
+  const candidates: { changeNumber: number; lineCount: number }[] = [];
   for (const table of [vehicles, shifts, bookings]) {
+    const lineCount = table === shifts ? SHIFT_LINE_COUNT : sql<number>`0`;
     const rows = await snapshot
-      .select({ changeNumber: table.changeNumber })
+      .select({ changeNumber: table.changeNumber, lineCount })
       .from(table)
       .where(and(eq(table.userId, userId), gt(table.changeNumber, after)))
       .orderBy(table.changeNumber)
       .limit(PAGE_SIZE + 1);
-    changeNumbers.push(...rows.map((row) => row.changeNumber));
+    candidates.push(...rows);
   }
-  return changeNumbers.sort((first, second) => first - second)[PAGE_SIZE];
+  candidates.sort((first, second) => first.changeNumber - second.changeNumber);
+
+  let pageLineCount = 0;
+  for (const [index, { changeNumber, lineCount }] of candidates.entries()) {
+    if (index === PAGE_SIZE || pageLineCount >= PAGE_LINE_COUNT) return changeNumber;
+    pageLineCount += lineCount;
+  }
+  return undefined;
 }
 
 export async function readChanges(

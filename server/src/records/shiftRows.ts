@@ -28,6 +28,14 @@ function buildShiftJson(): SQL<Shift> {
   return sql`${buildJsonObject({ ...header, ...lines })}`;
 }
 
+function countLines(table: LineTable): SQL {
+  return sql`(select count(*)::integer from ${table}
+    where ${table.userId} = ${shifts.userId} and ${table.shiftId} = ${shifts.id})`;
+}
+
+/** For a query on `shifts`: each shift's number of lines, tombstones included. */
+export const SHIFT_LINE_COUNT = sql<number>`${countLines(incomeLines)} + ${countLines(expenseLines)}`;
+
 const SHIFT_SELECTION = { shift: buildShiftJson() };
 
 export async function readShifts(

@@ -183,3 +183,17 @@ test('a reply must not be cached', async () => {
   });
   assert.equal(response.headers.get('cache-control'), 'no-store');
 });
+
+test('a page of very long shifts ends early, and the next page has the rest', async () => {
+  for (let count = 0; count < 4; count += 1) {
+    await putShift(
+      buildShift({ endAt: NIGHT, incomeLines: Array.from({ length: 2000 }, () => buildIncome()) }),
+    );
+  }
+  const { body: first } = await client.get('/changes');
+  const { body: second } = await client.get(`/changes?after=${first.cursor}`);
+  assert.deepEqual(
+    [first.shifts.length, first.more, second.shifts.length, second.more],
+    [3, true, 1, false],
+  );
+});
