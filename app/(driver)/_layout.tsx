@@ -19,8 +19,11 @@ export default function DriverLayout(): ReactElement | null {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          // Full screen, because keyboard avoidance miscounts the top gap of an iOS page sheet.
-          presentation: FORM_ROUTE.test(route.name) ? 'fullScreenModal' : 'card',
+          // Not a native modal: iOS draws a page that a notification opens behind a modal.
+          ...(FORM_ROUTE.test(route.name) && {
+            animation: 'slide_from_bottom',
+            gestureEnabled: false,
+          }),
         })}
       />
       <NotificationLinks />

@@ -52,7 +52,7 @@ export async function openFixStream(
   const stopLifecycle = lifecycle.subscribe((isActive) => {
     if (isActive) void syncBackgroundWatch();
     const wasPaused = isPaused;
-    isPaused = !isActive && stopBackground === null;
+    isPaused = !lifecycle.isOnScreen() && stopBackground === null;
     if (isPaused === wasPaused) return;
     setPauseWarning(isPaused);
     if (isPaused) listener.onPause();

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, gap, usePalette } from '@/ui/theme';
 
+import { RouteModal } from './RouteModal';
 import { ScrollArea } from './ScrollArea';
 import { Typography } from './Typography';
 
@@ -25,13 +26,7 @@ export function Dialog({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <RouteModal transparent aria-label={title} onRequestClose={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -51,7 +46,7 @@ export function Dialog({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </RouteModal>
   );
 }
 

@@ -58,6 +58,8 @@ export function LabelledInput(props: LabelledInputProps): ReactElement {
         <TextInput
           aria-label={label}
           allowFontScaling={false}
+          // A multiline input then grows, and iOS scrolls the page to follow its caret.
+          scrollEnabled={false}
           placeholderTextColor={palette.quiet}
           {...inputProps}
           onChangeText={onChange}

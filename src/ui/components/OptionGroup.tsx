@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, useIsLargeText, usePalette } from '@/ui/theme';
+import { corner, gap, useLook, usePalette } from '@/ui/theme';
 
 import { Field, type FieldProps } from './Field';
 import { Tappable } from './Tappable';
@@ -17,7 +17,7 @@ interface OptionGroupProps<Value> extends FieldProps {
   onChange(option: NoInfer<Value>): void;
   /** Leaves `label` to screen readers, where the options speak for themselves. */
   hidesLabel?: boolean;
-  /** The most options on one line. By default, as many as fit. */
+  /** The most options on one line at ordinary text. By default, as many as fit. */
   columnCount?: number;
 }
 
@@ -27,9 +27,9 @@ export function OptionGroup<Value extends string | number | null>(
 ): ReactElement {
   const { options, getLabel, value, onChange, hidesLabel, columnCount, ...fieldProps } = props;
   const palette = usePalette();
-  const isLargeText = useIsLargeText();
+  const { textScale } = useLook();
   const flexBasis =
-    columnCount && !isLargeText ? (`${Math.floor(100 / columnCount)}%` as const) : 'auto';
+    columnCount && textScale === 1 ? (`${Math.floor(100 / columnCount)}%` as const) : 'auto';
   const group = (
     <View
       role="radiogroup"

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
 
 import { Page } from '@/ui/components/Page';
+import { RouteModal } from '@/ui/components/RouteModal';
 
 interface OverlayProps {
   title: string;
@@ -10,19 +10,17 @@ interface OverlayProps {
   onDismiss(): void;
 }
 
-/** A page over the whole screen that works on its parent's state. It shows while it is mounted. */
+/**
+ * A page over the whole screen that works on its parent's state. It shows while it is mounted.
+ * Its content must not open a prompt, which this page and its parent would both present.
+ */
 export function Overlay({
   onDismiss,
   ...pageProps
 }: PropsWithChildren<OverlayProps>): ReactElement {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={pageProps.title}
-      onRequestClose={onDismiss}
-    >
+    <RouteModal aria-label={pageProps.title} onRequestClose={onDismiss}>
       <Page kind="root" {...pageProps} />
-    </Modal>
+    </RouteModal>
   );
 }

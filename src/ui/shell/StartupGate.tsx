@@ -53,6 +53,7 @@ function ServicesScope({
 /** Mounts its children once storage is open, so that no screen has to check. */
 export function StartupGate({ children }: PropsWithChildren): ReactElement | null {
   const { openServices } = useStartup();
+  const { hideSplashScreen } = usePorts();
   const [outcome, setOutcome] = useState<AppServices | 'failed' | null>(null);
   const [isFontLoaded, fontError] = useFonts({ [FIGURE_FONT]: BarlowSemiCondensed_600SemiBold });
 
@@ -61,8 +62,13 @@ export function StartupGate({ children }: PropsWithChildren): ReactElement | nul
   }, [openServices]);
   useEffect(startUp, [startUp]);
 
+  const isReady = outcome !== null && (isFontLoaded || fontError !== null);
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady, hideSplashScreen]);
+
   if (outcome === 'failed')
     return <AppFailure messageKey="common.startupFailed" onRetry={startUp} />;
-  if (outcome === null || !(isFontLoaded || fontError)) return null;
+  if (!isReady) return null;
   return <ServicesScope services={outcome}>{children}</ServicesScope>;
 }
