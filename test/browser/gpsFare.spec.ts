@@ -72,6 +72,15 @@ test('a harbour crossing is charged only after one tap on its offer', async ({ p
   await expect(phone.getByTestId('gps-estimate')).toHaveText('HK$133.6');
 });
 
+test('a toll accepted after the fare was corrected is added to it', async ({ phone }) => {
+  await emitFixes(phone, SAMPLE_DRIVES['Mong Kok to Admiralty']());
+  await phone.tapButton('Stop');
+  const amountField = phone.page.getByRole('textbox', { name: 'Fare to log' });
+  await amountField.fill('85.7');
+  await phone.tapButton('Add $50');
+  await expect(amountField).toHaveValue('135.7');
+});
+
 test('leaving the app without background permission pauses and warns', async ({ phone }) => {
   await emitFixes(phone, TUNNEL_TRACE.slice(0, 301));
   await setVisibility(phone, 'hidden');

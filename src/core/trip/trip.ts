@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
+import type { FareTable } from '../contract/fareTable';
 import { instantSchema } from '../contract/fields';
 import { TAXI_TYPES } from '../contract/vehicle';
-import { extrasSchema } from '../fares/estimate';
+import { createEstimate, extrasSchema, type Extras } from '../fares/estimate';
+import { parseAmount, sumHkd } from '../money';
+import type { Tunnel } from '../tunnels/tunnel';
 import type { TripTotals } from './tracker';
 
 /** All that is stored of a GPS trip. It holds no position. */
@@ -30,4 +33,19 @@ export function addTotals(first: TripTotals, second: TripTotals): TripTotals {
     waitingS: first.waitingS + second.waitingS,
     estimatedM: first.estimatedM + second.estimatedM,
   };
+}
+
+/** The edit that sets `extras`. A corrected fare moves by the change in their price. */
+export function changeExtras(
+  trip: Trip,
+  extras: Extras,
+  table: FareTable,
+  tunnels: readonly Tunnel[],
+): Pick<Trip, 'extras' | 'correctionText'> {
+  const correction = parseAmount(trip.correctionText ?? '');
+  if (!correction.ok) return { extras, correctionText: trip.correctionText };
+  const getTotalHkd = (pricedExtras: Extras): number =>
+    createEstimate(table, trip.totals, pricedExtras, tunnels).totalHkd;
+  const correctedHkd = sumHkd([correction.value, getTotalHkd(extras), -getTotalHkd(trip.extras)]);
+  return { extras, correctionText: correctedHkd.toFixed(1) };
 }

@@ -56,7 +56,7 @@ export const gps = defineMessages({
     skip: '不入數',
     skipTitle: '這一程不入數？',
     discard: '放棄這一程',
-    amountToLog: '入數金額（可按咪錶更正）',
+    amountToLog: '入數總額（可更正）',
     estimateFor: '{{taxiType}} · 估算車費',
     estimatedPart: '其中 {{km}} 公里無訊號，屬估算',
     signal: {

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Extras } from '@/core/fares/estimate';
 import { formatClockTime } from '@/core/time';
 import { ZERO_TOTALS } from '@/core/trip/tracker';
+import { changeExtras } from '@/core/trip/trip';
 import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
 import { useDriver } from '@/hooks/useServices';
+import { useTunnels } from '@/hooks/useTunnels';
 import { Notice } from '@/ui/components/Notice';
 
 import { Breakdown } from '../Breakdown';
@@ -34,6 +37,9 @@ function TripDetails({ trip }: { trip: PricedTrip }): ReactElement {
   const { formatMonthDay } = useFormats();
   const { gpsTrip } = useDriver().fares;
   const { phase, estimate, startedAt, pauseCause } = trip;
+  const tunnels = useTunnels();
+  const setExtras = (extras: Extras): void =>
+    gpsTrip.edit(changeExtras(trip, extras, estimate.table, tunnels));
   return (
     <>
       {phase === 'interrupted' && (
@@ -46,10 +52,10 @@ function TripDetails({ trip }: { trip: PricedTrip }): ReactElement {
       <Readout taxiType={trip.taxiType} amountHkd={estimate.totalHkd} totals={trip.totals}>
         {phase === 'running' && <SignalStatus />}
       </Readout>
-      <TollOffers trip={trip} />
+      <TollOffers trip={trip} onChangeExtras={setExtras} />
       {pauseCause && <Notice message={t(`gps.pauses.${pauseCause}`)} />}
       {phase === 'running' && pauseCause === 'background' && <BackgroundOffer />}
-      <ExtrasFields value={trip.extras} onChange={(extras) => gpsTrip.edit({ extras })} />
+      <ExtrasFields value={trip.extras} onChange={setExtras} />
       <Breakdown table={estimate.table} estimate={estimate} />
       <TaxiTypePicker value={trip.taxiType} onChange={(taxiType) => gpsTrip.edit({ taxiType })} />
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { pickText } from '@/core/contract/bilingual';
+import type { Extras } from '@/core/fares/estimate';
 import { sumTolls, toggleTunnel } from '@/core/fares/tolls';
 import { formatAmount, subtractHkd } from '@/core/money';
 import type { Trip } from '@/core/trip/trip';
@@ -16,8 +17,16 @@ import { RoundButton } from '@/ui/components/RoundButton';
 import { Typography } from '@/ui/components/Typography';
 import { corner, gap, usePalette } from '@/ui/theme';
 
+interface TollOffersProps {
+  trip: Trip;
+  onChangeExtras(extras: Extras): void;
+}
+
 /** One offer for each tolled tunnel that the trip seems to have passed and that is not yet charged. */
-export function TollOffers({ trip: { extras, offeredTunnelIds } }: { trip: Trip }): ReactElement[] {
+export function TollOffers({
+  trip: { extras, offeredTunnelIds },
+  onChangeExtras,
+}: TollOffersProps): ReactElement[] {
   const { t } = useTranslation();
   const { locale } = useFormats();
   const palette = usePalette();
@@ -53,7 +62,10 @@ export function TollOffers({ trip: { extras, offeredTunnelIds } }: { trip: Trip 
                   ? t('gps.addToll', { amount: formatAmount(addedHkd) })
                   : t('common.add')
               }
-              onPress={() => gpsTrip.edit({ ...answered, extras: { ...extras, tolls } })}
+              onPress={() => {
+                onChangeExtras({ ...extras, tolls });
+                gpsTrip.edit(answered);
+              }}
               style={{ backgroundColor: palette.card }}
             />
             <RoundButton
