@@ -70,6 +70,7 @@ test('a night of 30 fares, partly offline and reloaded, shows the same on a seco
   await second.signIn(account.email);
   await second.tapButton(/^Last shift/);
   await expect(second.page.getByRole('heading', { name: 'Wed 6 Jan' })).toBeVisible();
+  await second.tapButton('Show all 30');
   await expect(second.getByTestId('income-line')).toHaveCount(30);
   await expect(second.getByTestId('shift-totals')).toHaveText(
     await phone.getByTestId('shift-totals').textContent(),

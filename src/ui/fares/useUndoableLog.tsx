@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { IncomeLine } from '@/core/contract/shift';
 import { formatHkd } from '@/core/money';
-import { useDriver } from '@/hooks/useServices';
+import { MINUTE_MS } from '@/core/time';
+import { useDriver, usePorts } from '@/hooks/useServices';
 import type { LineDetails } from '@/repositories/lines';
 import { isWalletEmpty } from '@/services/wallet/codeStore';
 import { ActionButton } from '@/ui/components/ActionButton';
@@ -14,6 +15,9 @@ import { Typography } from '@/ui/components/Typography';
 import { useAction } from '@/ui/interaction/useAction';
 import { useIsSettled } from '@/ui/interaction/useIsSettled';
 import { useLogFare } from '@/ui/shifts/useLogFare';
+
+/** Any later, the message could be mistaken for the next trip's. */
+const UNDO_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** The form or trip that a fare comes from. */
 export interface FareSource {
@@ -56,8 +60,12 @@ function UndoRow({ message, undo }: UndoOffer): ReactElement {
 export function useUndoableLog(): UndoableLog {
   const { t } = useTranslation();
   const { records, logbook, wallet } = useDriver();
+  const { clock } = usePorts();
   const logToShift = useLogFare();
   const [offer, setOffer] = useState<UndoOffer | null>(null);
+  useEffect(() => {
+    if (offer) return clock.schedule(() => setOffer(null), UNDO_TIMEOUT_MS);
+  }, [offer, clock]);
 
   async function removeLine(lineId: string): Promise<void> {
     const shift = records

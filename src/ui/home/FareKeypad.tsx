@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,15 +25,25 @@ const KEY_ROWS: KeypadKey[][] = [
   ['.', '0', 'delete'],
 ];
 const KEY_GAP = 6;
+/** Asking for an amount this soon after a fare would invite the driver to log it twice. */
+const REPEATED_PRESS_MS = 10_000;
 
-export const FareKeypad = memo(function FareKeypad(): ReactElement {
+interface FareKeypadProps {
+  /** Gets true when a method key is pressed with no amount typed, and false at the next digit. */
+  onAmountMissing(isMissing: boolean): void;
+}
+
+export const FareKeypad = memo(function FareKeypad({
+  onAmountMissing,
+}: FareKeypadProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { haptics } = usePorts();
-  const { keypadText, wallet } = useDriver();
+  const { clock, haptics } = usePorts();
+  const { fares, wallet } = useDriver();
   const methods = useMethodKeys();
   const logKeypadFare = useLogKeypadFare();
   const showSaveError = useSaveErrorPrompt();
+  const methodPressedAtMs = useRef(0);
   const keyLabels: Partial<Record<KeypadKey, string>> = {
     '.': t('home.decimalPoint'),
     delete: t('home.deleteDigit'),
@@ -41,13 +51,17 @@ export const FareKeypad = memo(function FareKeypad(): ReactElement {
 
   function pressKey(key: KeypadKey): void {
     haptics.signalKeyPress();
-    keypadText.setState((text) => applyKeypadKey(text, key));
+    onAmountMissing(false);
+    fares.keypadText.setState((text) => applyKeypadKey(text, key));
   }
 
   function pressMethod(method: IncomeMethod): void {
     const showsCode = method === 'qr' && !isWalletEmpty(wallet.codes.getState());
+    const isRepeatedPress = clock.now() - methodPressedAtMs.current < REPEATED_PRESS_MS;
+    methodPressedAtMs.current = clock.now();
     if (showsCode) router.navigate('/wallet/payment');
-    else logKeypadFare(method).catch(showSaveError);
+    else if (Number(fares.keypadText.getState()) > 0) logKeypadFare(method).catch(showSaveError);
+    else if (!isRepeatedPress) onAmountMissing(true);
   }
 
   return (

@@ -8,6 +8,9 @@ import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
 import { useAction } from '@/ui/interaction/useAction';
 
+/** Two lines at this scale fit beside the amount, so the keys never move under the thumb. */
+const MAX_TEXT_SCALE = 1.1;
+
 /** The latest fare with Undo. An undone fare stays here until the next, so it can be put back. */
 export function LastFare({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +27,7 @@ export function LastFare({ shift }: { shift: Shift }): ReactElement {
 
   if (!line)
     return (
-      <Typography variant="caption" color="quiet" maxScale={1.2}>
+      <Typography variant="caption" color="quiet" maxScale={MAX_TEXT_SCALE}>
         {t('home.keypadHint')}
       </Typography>
     );
@@ -35,9 +38,9 @@ export function LastFare({ shift }: { shift: Shift }): ReactElement {
       disabled={toggleFare.isBusy}
       style={{ flexShrink: 1 }}
     >
-      <Typography color="quiet" maxScale={1.2} aria-live="polite">
+      <Typography color={isUndone ? 'loss' : 'quiet'} maxScale={MAX_TEXT_SCALE} aria-live="polite">
         {`${t(isUndone ? 'home.removedFare' : 'home.lastFare', { amount: formatAmount(line.amountHkd) })} · `}
-        <Typography variant="strong" color="link" maxScale={1.2}>
+        <Typography variant="strong" color="link" maxScale={MAX_TEXT_SCALE}>
           {t(isUndone ? 'home.redo' : 'home.undo')}
         </Typography>
       </Typography>

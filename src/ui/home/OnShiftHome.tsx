@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,6 +9,7 @@ import { AdBanner } from '@/ui/account/AdBanner';
 import { NextBookingStrip } from '@/ui/bookings/NextBooking';
 import { Inline } from '@/ui/components/Inline';
 import { Page } from '@/ui/components/Page';
+import { TextScaleLimit } from '@/ui/components/TextScaleLimit';
 import { Typography } from '@/ui/components/Typography';
 import { GpsTripLink } from '@/ui/fares/gps/GpsTripLink';
 import { useIsSettled } from '@/ui/interaction/useIsSettled';
@@ -19,7 +21,7 @@ import { LastFare } from './LastFare';
 import { OpenShiftCard } from './OpenShiftCard';
 
 function KeypadAmount(): ReactElement {
-  const text = useStore(useDriver().keypadText);
+  const text = useStore(useDriver().fares.keypadText);
   return (
     <Inline accessible aria-live="polite" style={styles.amount}>
       <Typography variant="figureSmall" color="quiet" maxScale={1.2}>
@@ -34,7 +36,9 @@ function KeypadAmount(): ReactElement {
 
 /** The keypad keeps its place at the bottom. Only the part above it scrolls, where it must. */
 export function OnShiftHome({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
   const isSettled = useIsSettled();
+  const [isAmountMissing, setIsAmountMissing] = useState(false);
   return (
     <Page kind="tab" scrolls={false}>
       <ScrollView
@@ -43,18 +47,26 @@ export function OnShiftHome({ shift }: { shift: Shift }): ReactElement {
       >
         <OpenShiftCard shift={shift} />
         <GpsTripLink />
-        <Inline>
-          <NextBookingStrip />
-          <WalletButton />
-        </Inline>
-        <AdBanner />
+        <TextScaleLimit>
+          <Inline>
+            <NextBookingStrip />
+            <WalletButton />
+          </Inline>
+          <AdBanner />
+        </TextScaleLimit>
       </ScrollView>
       <View style={styles.entry}>
         <Inline spread style={styles.amountLine}>
           <LastFare shift={shift} />
-          <KeypadAmount />
+          {isAmountMissing ? (
+            <Typography role="alert" variant="strong" color="loss" align="right" maxScale={1.1}>
+              {t('home.amountMissing')}
+            </Typography>
+          ) : (
+            <KeypadAmount />
+          )}
         </Inline>
-        <FareKeypad />
+        <FareKeypad onAmountMissing={setIsAmountMissing} />
       </View>
     </Page>
   );

@@ -15,6 +15,7 @@ import { Card } from '@/ui/components/Card';
 import { Inline } from '@/ui/components/Inline';
 import { usePrompts } from '@/ui/components/Prompt';
 import { Tappable } from '@/ui/components/Tappable';
+import { TextScaleLimit } from '@/ui/components/TextScaleLimit';
 import { Typography } from '@/ui/components/Typography';
 import { useAction } from '@/ui/interaction/useAction';
 import { useLongShiftCheck } from '@/ui/shifts/useLongShiftCheck';
@@ -22,6 +23,7 @@ import { UploadIndicator } from '@/ui/sync/UploadIndicator';
 import { corner, gap, usePalette } from '@/ui/theme';
 
 import { ShiftTakings } from './ShiftTakings';
+import { useSettleKeypad } from './useSettleKeypad';
 
 export function OpenShiftCard({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ export function OpenShiftCard({ shift }: { shift: Shift }): ReactElement {
   const logbook = useLogbook();
   const { confirm } = usePrompts();
   const checkLongShift = useLongShiftCheck();
+  const settleKeypad = useSettleKeypad();
   const now = useNow();
   const showShift = (): void => router.navigate(`/shift/${shift.id}`);
 
@@ -39,46 +42,49 @@ export function OpenShiftCard({ shift }: { shift: Shift }): ReactElement {
       message: t('home.restartMessage', { time: formatClockTime(shift.startAt) }),
       label: t('home.restartConfirm'),
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed || !(await settleKeypad())) return;
     if (await checkLongShift(shift)) await logbook.shifts.start(shift.id);
     else showShift();
   });
 
   const stopShift = useAction(async () => {
+    if (!(await settleKeypad())) return;
     if (await checkLongShift(shift)) await logbook.shifts.stop(shift.id);
     showShift();
   });
 
   return (
     <Card style={styles.card}>
-      <Inline spread wrap>
-        <Inline accessible>
-          <View style={[styles.dot, { backgroundColor: palette.gain }]} />
-          <View>
-            <Typography variant="caption" color="quiet" maxScale={1.3}>
-              {t('home.onShift')}
-            </Typography>
-            <Typography variant="strong" maxScale={1.3}>
+      <TextScaleLimit>
+        <Inline spread>
+          <View accessible style={styles.status}>
+            <Inline style={styles.statusLine}>
+              <View style={[styles.dot, { backgroundColor: palette.gain }]} />
+              <Typography variant="caption" color="quiet">
+                {t('home.onShift')}
+              </Typography>
+            </Inline>
+            <Typography variant="strong">
               {formatDuration(getShiftDurationMs(shift, now))}
             </Typography>
           </View>
+          <Inline>
+            <ActionButton
+              variant="link"
+              label={t('home.start')}
+              onPress={restartShift.run}
+              isBusy={restartShift.isBusy}
+            />
+            <ActionButton
+              variant="pill"
+              icon={Square}
+              label={t('home.stop')}
+              onPress={stopShift.run}
+              isBusy={stopShift.isBusy}
+            />
+          </Inline>
         </Inline>
-        <Inline>
-          <ActionButton
-            variant="link"
-            label={t('home.start')}
-            onPress={restartShift.run}
-            isBusy={restartShift.isBusy}
-          />
-          <ActionButton
-            variant="pill"
-            icon={Square}
-            label={t('home.stop')}
-            onPress={stopShift.run}
-            isBusy={stopShift.isBusy}
-          />
-        </Inline>
-      </Inline>
+      </TextScaleLimit>
       <Tappable
         onPress={showShift}
         accessibilityHint={t('home.openShiftDetails')}
@@ -93,5 +99,7 @@ export function OpenShiftCard({ shift }: { shift: Shift }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: gap.sm, paddingBottom: gap.md, paddingHorizontal: gap.md, gap: gap.xs },
+  status: { flexShrink: 1 },
+  statusLine: { columnGap: gap.xs },
   dot: { width: 10, height: 10, borderRadius: corner.pill },
 });

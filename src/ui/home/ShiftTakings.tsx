@@ -30,14 +30,14 @@ export function ShiftTakings({ shift, now }: { shift: Shift; now: number }): Rea
     <>
       <Inline spread wrap style={styles.figures}>
         <View style={styles.income}>
-          <Typography variant="caption" color="quiet">
+          <Typography variant="caption" color="quiet" maxScale={1.4}>
             {`${t('home.today')} · ${t('shifts.fareCount', { count: today.fareCount })} ›`}
           </Typography>
           <MoneyFigure amountHkd={today.incomeHkd} testID="today-income" />
         </View>
         {hasCosts && (
           <View style={styles.balance} testID="cost-balance">
-            <Typography variant="caption" color="quiet">
+            <Typography variant="caption" color="quiet" maxScale={1.4}>
               {t(isCovered ? 'home.profit' : 'home.toCoverCosts')}
             </Typography>
             <Typography variant="figure" color={isCovered ? 'gain' : 'ink'}>

@@ -4,7 +4,7 @@ import { useLogFare } from '@/ui/shifts/useLogFare';
 
 /** Logs the keypad's amount, and resolves to whether it did. The amount stays unless it is logged. */
 export function useLogKeypadFare(): (method: IncomeMethod) => Promise<boolean> {
-  const { keypadText } = useDriver();
+  const { keypadText } = useDriver().fares;
   const logFare = useLogFare();
 
   return async (method) => {

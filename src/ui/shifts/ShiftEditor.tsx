@@ -27,6 +27,7 @@ import { gap } from '@/ui/theme';
 import { ShiftFields } from './ShiftFields';
 import { ShiftLines } from './ShiftLines';
 import { TotalsBreakdown } from './TotalsBreakdown';
+import { UndoStopButton } from './UndoStopButton';
 import { useLongShiftCheck } from './useLongShiftCheck';
 
 export function ShiftEditor({ shift }: { shift: Shift }): ReactElement {
@@ -72,6 +73,7 @@ export function ShiftEditor({ shift }: { shift: Shift }): ReactElement {
       title={formatDay(shift.startAt)}
       saveLabel={t(form.isDirty ? 'common.save' : 'common.done')}
       hasProblems={form.hasProblems}
+      accessory={!form.isDirty && <UndoStopButton shift={shift} now={now} />}
       onSave={saveShift}
     >
       <Card testID="shift-totals" style={{ paddingTop: gap.sm }}>

@@ -15,8 +15,8 @@ import { CodePage } from './CodePage';
 /** The last-used code under the amount on Home's keypad, which stays there until it is received. */
 export function PaymentPage(): ReactElement {
   const { t } = useTranslation();
-  const { keypadText, wallet } = useDriver();
-  const [amountHkd] = useState(() => Number(keypadText.getState()));
+  const { fares, wallet } = useDriver();
+  const [amountHkd] = useState(() => Number(fares.keypadText.getState()));
   const [scheme] = useState(wallet.lastUsedScheme.getState);
   const isSettled = useIsSettled();
   const logKeypadFare = useLogKeypadFare();
