@@ -137,11 +137,11 @@ export function createShiftRepository({ records, now, uuid }: RepositoryParts): 
     remove: (id) =>
       records.transact(async (transaction) => {
         const deletedAt = toInstant(now());
-        const markDeleted = <Part extends Shift | IncomeLine | ExpenseLine>(part: Part): Part => ({
-          ...part,
-          updatedAt: transaction.createStamp(part.updatedAt),
-          deletedAt,
-        });
+        // A tombstone keeps its stamp, or it would delete a line that another phone has restored.
+        const markDeleted = <Part extends Shift | IncomeLine | ExpenseLine>(part: Part): Part =>
+          part.deletedAt
+            ? part
+            : { ...part, updatedAt: transaction.createStamp(part.updatedAt), deletedAt };
         const shift = closeNow(transaction, await requireShift(transaction, id));
         transaction.put('shift', {
           ...markDeleted(shift),

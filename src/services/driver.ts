@@ -1,5 +1,3 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { CHECKPOINT_KEY } from '@/db/checkpoint';
 import { createClosableStorage } from '@/db/closableStorage';
 import type { KeyValueStorage } from '@/db/keyValueStorage';
@@ -35,8 +33,6 @@ export interface Driver extends Features {
   records: RecordStore;
   logbook: Logbook;
   sync: Sync;
-  /** The amount typed on Home's keypad and not yet logged. */
-  keypadText: StoreApi<string>;
   close(): Promise<void>;
 }
 
@@ -95,7 +91,6 @@ export async function openDriver(
     logbook,
     sync,
     ...features,
-    keypadText: createStore(() => ''),
     async close() {
       cancelHistoryLoad();
       sync.stop();

@@ -98,3 +98,9 @@ test('a spreadsheet of more than 20,000 rows is refused', () => {
   const text = `title,price\n${'A,4\n'.repeat(20_001)}`;
   assert.throws(() => parseCsv({ name: 'file', text }, 'lpg'), /20000 rows/);
 });
+
+test('a push token takes 1,024 characters and no more', async () => {
+  const putToken = async (length) =>
+    (await account.put('/push-token', { token: 'a'.repeat(length), topics: ['traffic'] })).status;
+  assert.deepEqual([await putToken(1024), await putToken(1025)], [200, 422]);
+});

@@ -111,6 +111,45 @@ test("a booking's income that was moved after the backup survives the restore", 
   assert.equal(await countServerFares(), 1);
 });
 
+test("a booking's income from two phones survives a restore that reverses their uploads", async () => {
+  const bookingId = randomUUID();
+  const shiftIds = [await createPastShift(DAY_MS), await createPastShift(2 * DAY_MS)];
+  await phone.syncNow();
+  const second = await openSignedInPhone(server, account.email);
+  await phone.logbook.income.add(shiftIds[0], FARE, bookingId);
+  await second.logbook.income.add(shiftIds[1], FARE, bookingId);
+  second.interceptRequest = (request, forward) => forward().then(() => ({ status: 504 }));
+  await syncInTurn(phone, second);
+  const third = await openSignedInPhone(server, account.email);
+
+  await restoreEmptyBackup();
+  second.interceptRequest = undefined;
+  await syncInTurn(phone, second, phone, third, third, third);
+  assert.equal(await countServerFares(), 1);
+});
+
+test("deleting a booking's income does not bring back its repeat", async () => {
+  const bookingId = randomUUID();
+  const shiftIds = [await createPastShift(DAY_MS), await createPastShift(2 * DAY_MS)];
+  for (const shiftId of shiftIds) await phone.logbook.income.add(shiftId, FARE, bookingId);
+  await phone.syncNow();
+  await phone.logbook.income.remove(shiftIds[0], bookingId);
+  await syncInTurn(phone, phone);
+  assert.equal(await countServerFares(), 0);
+});
+
+test('deleting a shift spares a fare that another phone has restored meanwhile', async () => {
+  const shiftId = await createPastShift(DAY_MS);
+  const lineId = await phone.logbook.income.add(shiftId, FARE);
+  await phone.logbook.income.remove(shiftId, lineId);
+  await phone.syncNow();
+  const second = await openSignedInPhone(server, account.email);
+  await phone.logbook.income.restore(shiftId, lineId);
+  await second.logbook.shifts.remove(shiftId);
+  await syncInTurn(phone, second);
+  assert.equal(await countServerFares(), 1);
+});
+
 test("a stale phone's fare does not close a shift that another phone reopened", async () => {
   const firstId = await createPastShift(2 * HOUR_MS);
   const mistakenId = await phone.logbook.shifts.start();

@@ -8,7 +8,7 @@ import { MAX_REQUESTS_PER_MINUTE, REQUEST_BATCH_SIZE } from '@server/limits/sess
 import { startMailbox } from '../../dev/services/mailbox';
 import { buildProductionServer } from '../../dev/services/productionServer';
 import { createApiClient, generateEmail } from '../support/apiClient';
-import { logFares, openTestPhone, waitUntil } from '../support/phone';
+import { logFares, openSignedInPhone, waitUntil } from '../support/phone';
 import { buildIncome, buildShift } from '../support/records';
 import { startCluster } from './cluster';
 
@@ -114,23 +114,20 @@ async function restoreDatabase() {
   production.runAdmin(['database', 'renew-epoch']);
 }
 
-async function openSignedInPhone(email) {
-  const phone = await openTestPhone(client);
-  await phone.signIn(email);
-  return phone;
-}
-
 async function workShift(phone, fareCount) {
   await phone.logbook.shifts.stop(await logFares(phone, fareCount));
   await phone.syncNow();
 }
 
 const countServerFares = async (email) =>
-  sumShifts((await openSignedInPhone(email)).state.shifts, 0).fareCount;
+  sumShifts((await openSignedInPhone(client, email)).state.shifts, 0).fareCount;
 
 test('after a restore a phone brings its records back, although another has written past its cursor', async () => {
   const email = generateEmail();
-  const [first, second] = [await openSignedInPhone(email), await openSignedInPhone(email)];
+  const [first, second] = [
+    await openSignedInPhone(client, email),
+    await openSignedInPhone(client, email),
+  ];
   await workShift(first, 3);
   await dumpDatabase();
   await workShift(first, 5);
@@ -145,7 +142,7 @@ test('after a restore a phone brings its records back, although another has writ
 test('an account made after the backup gets its records back under a new id', async () => {
   await dumpDatabase();
   const email = generateEmail();
-  const phone = await openSignedInPhone(email);
+  const phone = await openSignedInPhone(client, email);
   await workShift(phone, 4);
   await restoreDatabase();
 

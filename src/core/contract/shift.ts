@@ -17,6 +17,9 @@ export const EXPENSE_KINDS = ['fuel', 'toll', 'rent', 'parking', 'other'] as con
 /** The server's limit on a shift's income and expense lines together, tombstones included. */
 export const MAX_LINES_PER_SHIFT = 2000;
 
+/** The `deletedAt` of an income line that the server deleted because its id is live in another shift. */
+export const DELETED_AS_REPEAT = '1970-01-01T00:00:00.000Z';
+
 const lineFields = { id: idSchema, amountHkd: amountSchema, at: instantSchema, ...stampFields };
 const incomeLineSchema = z.object({ ...lineFields, method: z.enum(INCOME_METHODS) });
 const expenseLineSchema = z.object({ ...lineFields, kind: z.enum(EXPENSE_KINDS) });

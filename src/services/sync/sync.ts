@@ -8,6 +8,7 @@ import type { Backend } from '../backend/backend';
 import type { DevicePorts, Unsubscribe } from '../ports';
 import { getRetryDelayMs } from './backoff';
 import { downloadChanges, downloadRecent } from './download';
+import { restoreLastRepeats } from './repeatedIncome';
 import { requeueEntries } from './requeue';
 import { listPendingEntries, uploadPending, type SyncOutcome } from './upload';
 
@@ -62,9 +63,11 @@ export function createSync({ records, backend, ports }: SyncParts): Sync {
     const uploadOutcome = await uploadPending(records, backend);
     if (uploadOutcome !== 'ok' && uploadOutcome !== 'serverError') return uploadOutcome;
     const downloadOutcome = await downloadChanges(records, backend, clock);
+    if (downloadOutcome !== 'ok') return downloadOutcome;
     // An old record that is pending is not known until the history has loaded.
     if (records.getState().history === 'failed') await records.loadHistory();
-    return downloadOutcome === 'ok' ? uploadOutcome : downloadOutcome;
+    await restoreLastRepeats(records);
+    return uploadOutcome;
   }
 
   function scheduleRun(delayMs: number): void {

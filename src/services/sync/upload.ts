@@ -8,7 +8,7 @@ import type { RecordStore } from '@/db/recordStore';
 
 import type { Backend, Reply } from '../backend/backend';
 import { adoptRecord } from './adoption';
-import { indexIncomeDeletions, listPriorDeletions } from './movedIncome';
+import { indexIncomeDeletions, listPriorDeletions } from './repeatedIncome';
 
 export type SyncOutcome = Reply<unknown>['kind'];
 
