@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
-import { MAX_LINES_PER_SHIFT, type Shift } from '@/core/contract/shift';
+import { DELETED_AS_REPEAT, MAX_LINES_PER_SHIFT, type Shift } from '@/core/contract/shift';
 import { isOpenShift, resolveOpenShifts } from '@/core/shifts/openShifts';
 import { countStoredLines, excludeDeleted } from '@/core/shifts/totals';
 
@@ -40,7 +40,7 @@ async function deleteRepeatedIncome(
   return {
     ...shift,
     incomeLines: shift.incomeLines.map((line) =>
-      repeatedIds.has(line.id) ? { ...line, deletedAt: line.updatedAt } : line,
+      repeatedIds.has(line.id) ? { ...line, deletedAt: DELETED_AS_REPEAT } : line,
     ),
   };
 }
