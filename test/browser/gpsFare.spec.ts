@@ -72,6 +72,14 @@ test('a harbour crossing is charged only after one tap on its offer', async ({ p
   await expect(phone.getByTestId('gps-estimate')).toHaveText('HK$133.6');
 });
 
+test('a toll offer is in sight after Stop on a small screen', async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await emitFixes(phone, SAMPLE_DRIVES['Mong Kok to Admiralty']());
+  await phone.tapButton('Stop');
+  await phone.getButton('Log as Cash').waitFor();
+  await expect(phone.getButton('Add $50')).toBeInViewport({ ratio: 1 });
+});
+
 test('a toll accepted after the fare was corrected is added to it', async ({ phone }) => {
   await emitFixes(phone, SAMPLE_DRIVES['Mong Kok to Admiralty']());
   await phone.tapButton('Stop');

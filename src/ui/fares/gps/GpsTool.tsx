@@ -10,6 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { useDriver } from '@/hooks/useServices';
 import { useTunnels } from '@/hooks/useTunnels';
 import { Notice } from '@/ui/components/Notice';
+import { TextScaleLimit } from '@/ui/components/TextScaleLimit';
 
 import { Breakdown } from '../Breakdown';
 import { ExtrasFields } from '../ExtrasFields';
@@ -49,11 +50,14 @@ function TripDetails({ trip }: { trip: PricedTrip }): ReactElement {
           })}
         />
       )}
+      {/* These change what is owed. Below the readout, a small screen would hide them. */}
+      <TextScaleLimit>
+        <TollOffers trip={trip} onChangeExtras={setExtras} />
+      </TextScaleLimit>
+      {pauseCause && <Notice message={t(`gps.pauses.${pauseCause}`)} />}
       <Readout taxiType={trip.taxiType} amountHkd={estimate.totalHkd} totals={trip.totals}>
         {phase === 'running' && <SignalStatus />}
       </Readout>
-      <TollOffers trip={trip} onChangeExtras={setExtras} />
-      {pauseCause && <Notice message={t(`gps.pauses.${pauseCause}`)} />}
       {phase === 'running' && pauseCause === 'background' && <BackgroundOffer />}
       <ExtrasFields value={trip.extras} onChange={setExtras} />
       <Breakdown table={estimate.table} estimate={estimate} />
