@@ -9,7 +9,6 @@ import { getPeriod } from '@/core/periods';
 import { useNow } from '@/hooks/useNow';
 import { CsvExportForm, TaxSummaryForm } from '@/ui/books/ExportForms';
 import { OptionGroup } from '@/ui/components/OptionGroup';
-import { Page } from '@/ui/components/Page';
 import { UnreadableNotice } from '@/ui/sync/UnreadableNotice';
 import { UploadIndicator } from '@/ui/sync/UploadIndicator';
 
@@ -28,7 +27,7 @@ export default function ExportRoute(): ReactElement {
   const Form = format === 'csv' ? CsvExportForm : TaxSummaryForm;
 
   return (
-    <Page title={t('exporting.title')}>
+    <Form initialPeriod={period} now={now}>
       <OptionGroup
         label={t('exporting.format')}
         hidesLabel
@@ -39,7 +38,6 @@ export default function ExportRoute(): ReactElement {
       />
       <UploadIndicator />
       <UnreadableNotice />
-      <Form initialPeriod={period} now={now} />
-    </Page>
+    </Form>
   );
 }

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import type { Shift } from '@/core/contract/shift';
 import { formatHkd } from '@/core/money';
 import { getPeriod, type Period } from '@/core/periods';
 import { selectShiftsInPeriod, sumShifts } from '@/core/shifts/totals';
@@ -11,6 +11,7 @@ import type { ExportOptions } from '@/services/books';
 import { Card, Divider } from '@/ui/components/Card';
 import { DateTimeInput } from '@/ui/components/DateTimeInput';
 import { FigureLine } from '@/ui/components/FigureLine';
+import { Page } from '@/ui/components/Page';
 import { Typography } from '@/ui/components/Typography';
 import { TotalsBreakdown } from '@/ui/shifts/TotalsBreakdown';
 import { HistoryGate } from '@/ui/sync/HistoryGate';
@@ -18,7 +19,24 @@ import { HistoryGate } from '@/ui/sync/HistoryGate';
 import { ExportButton } from './ExportButton';
 import { PeriodStepper } from './PeriodStepper';
 
-interface ExportPreviewProps {
+function ExportTotals({ shifts, now }: { shifts: Shift[]; now: number }): ReactElement {
+  const { t } = useTranslation();
+  if (shifts.length === 0) return <Typography color="quiet">{t('exporting.noShifts')}</Typography>;
+  const totals = sumShifts(shifts, now);
+  return (
+    <>
+      <TotalsBreakdown totals={totals} />
+      <Divider />
+      <FigureLine
+        label={`${t('shifts.net')} · ${t('books.shiftCount', { count: shifts.length })}`}
+        figure={formatHkd(totals.netHkd)}
+        testID="export-net"
+      />
+    </>
+  );
+}
+
+interface ExportPageProps extends PropsWithChildren {
   range: Pick<Period, 'startAt' | 'endAt'>;
   now: number;
   description: string;
@@ -26,51 +44,43 @@ interface ExportPreviewProps {
   onExport(options: ExportOptions): Promise<void>;
 }
 
-/** The totals that the file will hold, and the button that shares it. */
-function ExportPreview({
+/** The fields in `children`, the totals that the file will hold, and the button that shares it. */
+function ExportPage({
   range,
   now,
   description,
+  children,
   ...buttonProps
-}: ExportPreviewProps): ReactElement {
+}: ExportPageProps): ReactElement {
   const { t } = useTranslation();
   const shifts = selectShiftsInPeriod(
     useRecords((state) => state.shifts),
     range,
   );
-  const totals = sumShifts(shifts, now);
   return (
-    <>
-      <Card>
-        {shifts.length === 0 ? (
-          <Typography color="quiet">{t('exporting.noShifts')}</Typography>
-        ) : (
-          <>
-            <TotalsBreakdown totals={totals} />
-            <Divider />
-            <FigureLine
-              label={`${t('shifts.net')} · ${t('books.shiftCount', { count: shifts.length })}`}
-              figure={formatHkd(totals.netHkd)}
-              testID="export-net"
-            />
-          </>
-        )}
-      </Card>
+    <Page
+      title={t('exporting.title')}
+      footer={<ExportButton {...buttonProps} disabled={shifts.length === 0} />}
+    >
+      {children}
+      <HistoryGate since={range.startAt}>
+        <Card>
+          <ExportTotals shifts={shifts} now={now} />
+        </Card>
+      </HistoryGate>
       <Typography color="quiet">{description}</Typography>
-      <View style={styles.action}>
-        <ExportButton {...buttonProps} disabled={shifts.length === 0} />
-      </View>
-    </>
+    </Page>
   );
 }
 
-interface ExportFormProps {
+/** `children` go above the form's fields. */
+interface ExportFormProps extends PropsWithChildren {
   /** The period that the Shift list was showing. */
   initialPeriod: Period;
   now: number;
 }
 
-export function CsvExportForm({ initialPeriod, now }: ExportFormProps): ReactElement {
+export function CsvExportForm({ initialPeriod, now, children }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
   const { books } = useDriver();
   const [firstDayAt, setFirstDayAt] = useState(initialPeriod.startAt);
@@ -80,7 +90,14 @@ export function CsvExportForm({ initialPeriod, now }: ExportFormProps): ReactEle
     endAt: getPeriod('day', lastDayAt).endAt,
   };
   return (
-    <>
+    <ExportPage
+      range={range}
+      now={now}
+      description={t('exporting.csvDescription')}
+      label={t('exporting.shareCsv')}
+      onExport={(options) => books.shareShiftsCsv(range, options)}
+    >
+      {children}
       <DateTimeInput
         isDateOnly
         label={t('exporting.from')}
@@ -94,37 +111,24 @@ export function CsvExportForm({ initialPeriod, now }: ExportFormProps): ReactEle
         onChange={setLastDayAt}
         error={range.endAt <= range.startAt ? t('exporting.endBeforeStart') : undefined}
       />
-      <HistoryGate since={range.startAt}>
-        <ExportPreview
-          range={range}
-          now={now}
-          description={t('exporting.csvDescription')}
-          label={t('exporting.shareCsv')}
-          onExport={(options) => books.shareShiftsCsv(range, options)}
-        />
-      </HistoryGate>
-    </>
+    </ExportPage>
   );
 }
 
-export function TaxSummaryForm({ initialPeriod, now }: ExportFormProps): ReactElement {
+export function TaxSummaryForm({ initialPeriod, now, children }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
   const { books } = useDriver();
   const [taxYear, setTaxYear] = useState(getPeriod('taxYear', initialPeriod.startAt));
   return (
-    <>
+    <ExportPage
+      range={taxYear}
+      now={now}
+      description={t('exporting.pdfDescription')}
+      label={t('exporting.sharePdf')}
+      onExport={(options) => books.shareTaxSummary(taxYear, options)}
+    >
+      {children}
       <PeriodStepper label={t('books.taxYear')} period={taxYear} now={now} onChange={setTaxYear} />
-      <HistoryGate since={taxYear.startAt}>
-        <ExportPreview
-          range={taxYear}
-          now={now}
-          description={t('exporting.pdfDescription')}
-          label={t('exporting.sharePdf')}
-          onExport={(options) => books.shareTaxSummary(taxYear, options)}
-        />
-      </HistoryGate>
-    </>
+    </ExportPage>
   );
 }
-
-const styles = StyleSheet.create({ action: { marginTop: 'auto' } });
