@@ -48,7 +48,7 @@ export const common = defineMessages({
     retry: '再試一次',
     save: '儲存',
     loading: '載入中',
-    optional: '{{label}}（可不填）',
+    optional: '{{label}}（選填）',
     openSettings: '開啟手機設定',
     increase: '增加{{label}}',
     decrease: '減少{{label}}',

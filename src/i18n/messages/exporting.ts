@@ -85,7 +85,7 @@ export const exporting = defineMessages({
       passenger: '乘客',
       pickup: '上車地點',
       dropoff: '落車地點',
-      price: '車資（港元）',
+      price: '車費（港元）',
       priceMode: '收費方式',
       flight: '航班',
       reminder: '提醒（分鐘）',

@@ -62,7 +62,7 @@ export const shifts = defineMessages({
   zh: {
     title: '開工記錄',
     addPast: '補記一更',
-    emptyTitle: '這段時間沒有開工記錄',
+    emptyTitle: '這段時間沒有記錄',
     emptyMessage: '在主頁按「開工」，或者補記簿仔上的舊記錄。',
     week: '每週',
     month: '每月',

@@ -6,6 +6,7 @@ import { EXPENSE_KINDS, INCOME_METHODS } from '@/core/contract/shift';
 import { formatAmount, formatHkd } from '@/core/money';
 import { HOUR_MS, toMillis } from '@/core/time';
 import { getFormats } from '@/i18n/formats';
+import { joinParts } from '@/i18n/joinParts';
 import { formatTaxYear } from '@/i18n/periodNames';
 
 import { renderDocument, renderTable, renderText } from './html';
@@ -85,7 +86,7 @@ export function renderTaxSummary(input: TaxSummaryInput, i18n: I18n): string {
   const plates = new Set(shifts.map((shift) => shift.vehiclePlate));
 
   const introduction = [
-    [driverName, ...plates].filter(Boolean).join(' · '),
+    joinParts([driverName, ...plates]),
     t('taxSummary.scope', {
       start: formatDate(period.startAt),
       end: formatDate(toMillis(period.endAt) - 1),

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
   FIGURE_FONT,
@@ -21,6 +21,14 @@ export function useFontStyle(variant: TextVariant, maxScale = Infinity): TextSty
   return { fontSize, lineHeight: Math.round(fontSize * leading), ...face };
 }
 
+/** On a phone the roles `alert` and `status` announce nothing by themselves. */
+function useAnnouncement({ role, children }: TextProps): void {
+  const text = (role === 'alert' || role === 'status') && typeof children === 'string' && children;
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
+
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: PaletteColor;
@@ -39,6 +47,7 @@ export function Typography({
 }: TypographyProps): ReactElement {
   const palette = usePalette();
   const font = useFontStyle(variant, maxScale);
+  useAnnouncement(textProps);
   return (
     <Text
       allowFontScaling={false}

@@ -38,8 +38,13 @@ export function LastFare({ shift }: { shift: Shift }): ReactElement {
       disabled={toggleFare.isBusy}
       style={{ flexShrink: 1 }}
     >
-      <Typography color={isUndone ? 'loss' : 'quiet'} maxScale={MAX_TEXT_SCALE} aria-live="polite">
-        {`${t(isUndone ? 'home.removedFare' : 'home.lastFare', { amount: formatAmount(line.amountHkd) })} · `}
+      <Typography color="quiet" maxScale={MAX_TEXT_SCALE}>
+        <Typography role="status" color={isUndone ? 'loss' : 'quiet'} maxScale={MAX_TEXT_SCALE}>
+          {t(isUndone ? 'home.removedFare' : 'home.lastFare', {
+            amount: formatAmount(line.amountHkd),
+          })}
+        </Typography>
+        {' · '}
         <Typography variant="strong" color="link" maxScale={MAX_TEXT_SCALE}>
           {t(isUndone ? 'home.redo' : 'home.undo')}
         </Typography>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SCHEMES, type QrCode, type Scheme } from '@/core/wallet/qrCode';
+import { joinParts } from '@/i18n/joinParts';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Inline } from '@/ui/components/Inline';
 import { MoneyFigure } from '@/ui/components/MoneyFigure';
@@ -30,7 +31,7 @@ function CodeCaption({ code }: { code: QrCode }): ReactElement {
   return (
     <View>
       <Typography variant="strong" align="center" numberOfLines={2}>
-        {[t(`wallet.passenger.${code.scheme}`), code.label].filter(Boolean).join(' · ')}
+        {joinParts([t(`wallet.passenger.${code.scheme}`), code.label])}
       </Typography>
       {warning ? (
         <Typography variant="captionStrong" color="caution" align="center">
