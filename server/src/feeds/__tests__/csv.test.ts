@@ -138,3 +138,17 @@ for (const [kind, text, expected] of [
     assert.partialDeepStrictEqual(parseItems(kind, text)[0], { kind, ...expected });
   });
 }
+
+for (const [scheduled, estimated, expected] of [
+  ['23:50', '00:20', '2027-03-26 00:20'],
+  ['00:05', '23:45', '2027-03-24 23:45'],
+  ['08:00', '10pm', '2027-03-25 22:00'],
+  ['08:00', '2027-03-27 09:00', '2027-03-27 09:00'],
+]) {
+  test(`a flight due on 25 March at ${scheduled}, estimated ${estimated}, arrives ${expected}`, () => {
+    const text = `title,flight,date,scheduled,estimated\nOsaka,CX5,2027-03-25,${scheduled},${estimated}`;
+    assert.partialDeepStrictEqual(parseItems('flight', text), [
+      { estimatedAt: toHongKongInstant(expected), status: 'estimated' },
+    ]);
+  });
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { formatClockTime } from '@/core/time';
+import { DAY_MS, formatClockTime, formatIsoDate } from '@/core/time';
 
 import { buildDocument, buildElement } from '../../../../dev/services/feeds/xml';
 import { buildOccurrences } from '../formats/eventTimes';
@@ -74,4 +74,26 @@ test('the placeholder date is no occurrence', () => {
 
 test('a missing file is named', () => {
   assert.throws(() => parseFeed('lcsd-events', events, dates), /venues\.xml is missing/);
+});
+
+test('a cut-off file is refused with the elements that it leaves open', () => {
+  assert.throws(
+    () => parseFeed('lcsd-events', '<events><event>'),
+    /cut off: Unclosed tags "events","event"/,
+  );
+});
+
+test('more than 200,000 occurrences are refused', () => {
+  const times = Array.from({ length: 51 }, (_, minute) => `20:${String(minute).padStart(2, '0')}`);
+  const days = Array.from(
+    { length: 4000 },
+    (_, day) => `<indate>${formatIsoDate(day * DAY_MS)}</indate>`,
+  );
+  const files = [
+    buildDocument('events', [
+      buildElement('event', { titlee: 'Show', predateE: times.join(', ') }, 1),
+    ]),
+    buildDocument('event_dates', [`<event id="1">${days.join('')}</event>`]),
+  ];
+  assert.throws(() => parseFeed('lcsd-events', venues, ...files), /more than 200000 occurrences/);
 });

@@ -118,3 +118,11 @@ test('an error page does not pass as a feed with no messages', () => {
     assert.throws(() => parseFeed('td-traffic', page), /^Error: feed/);
   }
 });
+
+test('a tunnel named in a direction without brackets does not make the road major', () => {
+  const text = 'Part of the lanes of Hong Chong Road Cross Harbour Tunnel bound is closed.';
+  const feed = `<body><message><msgID>1</msgID><EngText>${text}</EngText></message></body>`;
+  assert.partialDeepStrictEqual(parseFeed('td-traffic', feed), [
+    { title: { en: 'Hong Chong Road (Cross Harbour Tunnel bound)' }, isMajorRoad: false },
+  ]);
+});

@@ -5,7 +5,13 @@ import { TAXI_TYPES, type TaxiType } from '@/core/contract/vehicle';
 import { parseDecimal, type DecimalLimits } from '@/core/decimal';
 import type { Coordinates } from '@/core/geo';
 
-import { getEndOfDate, getStartOfDate, parseDate, parseDateTime } from '../parsing/dates';
+import {
+  getEndOfDate,
+  getStartOfDate,
+  parseClockTime,
+  parseDate,
+  parseDateTime,
+} from '../parsing/dates';
 import { parseOpeningHours } from '../parsing/openingHours';
 import { HONG_KONG_BOUNDS, isInBounds } from '../parsing/positions';
 import { findTaxiTypes } from '../parsing/taxiTypes';
@@ -62,6 +68,12 @@ export const dateCell = createCell(
 const DATE_TIME_EXAMPLE = 'a time such as 2027-01-31 20:15';
 
 export const dateTimeCell = createCell(parseDateTime, DATE_TIME_EXAMPLE);
+
+/** An instant, or `HH:mm` where the cell has no date. */
+export const timeCell = createCell(
+  (text) => parseDateTime(text) ?? parseClockTime(text),
+  `${DATE_TIME_EXAMPLE}, or 20:15`,
+);
 
 /** A date alone means the start of that day. */
 export const periodStartCell = createCell((text) => {

@@ -1,19 +1,18 @@
 import { z } from 'zod';
 
-import { FLIGHT_STATUSES, TRAFFIC_STATUSES, type InfoKind } from '@/core/contract/info';
+import { TRAFFIC_STATUSES, type InfoKind } from '@/core/contract/info';
 
 import {
   booleanCell,
   createChoiceCell,
   createNumberCell,
   dateCell,
-  dateTimeCell,
-  flightNumbersCell,
   hoursCell,
   monthCell,
   taxiTypesCell,
 } from './cells';
 import { eventLayout } from './eventLayout';
+import { flightLayout } from './flightLayout';
 import { commonColumns, defineLayout, labelCell, type CsvLayout } from './layout';
 import { tunnelLayout } from './tunnelLayout';
 
@@ -26,18 +25,7 @@ export const CSV_LAYOUTS: Record<InfoKind, CsvLayout> = {
     }),
     (row) => ({ ...row, kind: 'traffic' }),
   ),
-  flight: defineLayout(
-    commonColumns.extend({
-      flightNos: flightNumbersCell,
-      date: dateCell.optional(),
-      scheduledAt: dateTimeCell,
-      estimatedAt: dateTimeCell.optional(),
-      status: createChoiceCell(FLIGHT_STATUSES).optional(),
-      hall: labelCell,
-      belt: labelCell,
-    }),
-    (row) => ({ ...row, kind: 'flight' }),
-  ),
+  flight: flightLayout,
   toilet: defineLayout(commonColumns.extend({ hours: hoursCell.optional() }), (row) => ({
     ...row,
     kind: 'toilet',

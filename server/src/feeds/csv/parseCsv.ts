@@ -12,6 +12,7 @@ import { CSV_LAYOUTS } from './layouts';
 import { readTable, type Cell, type Row, type Table } from './table';
 
 const BILINGUAL_FIELDS = ['title', 'body', 'district', 'venue', 'shortName'];
+const SAME_DAY_FIELDS = ['scheduledAt', 'startAt', 'endAt'];
 
 export interface CsvResult {
   drafts: InfoDraft[];
@@ -30,7 +31,8 @@ function collectFields(cells: Cell[]): Record<string, string | Bilingual> {
         ...(language ? { [language]: text } : tagLanguage(text)),
       };
     } else {
-      const isTimeOfDay = field.endsWith('At') && parseClockTime(text.normalize('NFKC')) !== null;
+      const isTimeOfDay =
+        SAME_DAY_FIELDS.includes(field) && parseClockTime(text.normalize('NFKC')) !== null;
       texts[field] = date && isTimeOfDay ? `${date} ${text}` : text;
     }
   }

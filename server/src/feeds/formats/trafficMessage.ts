@@ -9,9 +9,14 @@ const MAX_SENTENCE_LENGTH = 500;
 
 const ROAD_TYPE =
   'Road|Street|Tunnels?|Highway|Corridor|Bypass|Bridge|Crossing|Flyover|Link|Expressway|Avenue|Drive|Interchange|Viaduct|Underpass|Lane|Path';
+const ROAD_SECTION = '(?: (?:East|West|North|South|Central)\\b)?';
 const ENGLISH_ROAD = new RegExp(
   `\\b(?!The )((?:[A-Z][\\w'’.-]* (?:[-–] )?){1,7}(?:${ROAD_TYPE})\\b|Queensway)` +
-    `(?: (?:East|West|North|South|Central)\\b)?(?: [-–](?: [A-Z][a-z]+){1,4})?(?: ?\\([^)]{1,40}\\)){0,2}`,
+    `${ROAD_SECTION}(?: [-–](?: [A-Z][a-z]+){1,4})?(?: ?\\([^)]{1,40}\\)){0,2}`,
+);
+/** In `Nathan Road Cross Harbour Tunnel bound`, the direction would pass as part of the road's name. */
+const UNBRACKETED_DIRECTION = new RegExp(
+  `^([^(]*? (?:${ROAD_TYPE})${ROAD_SECTION}) (?!(?:${ROAD_TYPE}) )((?:[A-Z][\\w'’-]* ){1,5}bound)`,
 );
 const CHINESE_ROAD =
   /(?:^|，|封閉的)(?!因|較早前)([^，的近]{1,30}?(?:道|路|街|走廊|橋|幹線|段)[東西南北中]?(?:[(（][^)）]{1,20}[)）]){0,2})(?=近|介乎|的|全線|部[份分]|[快中慢]線|現|交通)/;
@@ -51,9 +56,12 @@ export function interpretTrafficMessage(
 ): TrafficFacts {
   const [english, chinese] = [splitSentences(message.en), splitSentences(message.zh)];
   const lead = { zh: chinese[0] ?? '', en: (english[0] ?? '').replace(ENGLISH_CAUSE, '') };
+  const englishRoadText = lead.en
+    .replace(ENGLISH_LANDMARK, '')
+    .replace(UNBRACKETED_DIRECTION, '$1 ($2)');
   const road = {
     zh: location.zh ?? CHINESE_ROAD.exec(lead.zh)?.[1],
-    en: location.en ?? ENGLISH_ROAD.exec(lead.en.replace(ENGLISH_LANDMARK, ''))?.[0],
+    en: location.en ?? ENGLISH_ROAD.exec(englishRoadText)?.[0],
   };
 
   const language = message.en ? 'en' : 'zh';

@@ -17,6 +17,7 @@ const BIG_VENUES = new Map<string, BigVenue>([
   ['Sha Tin Town Hall (Auditorium)', { seats: 1400 }],
   ['Tsuen Wan Town Hall (Auditorium)', { seats: 1400 }],
   ['Tuen Mun Town Hall (Auditorium)', { seats: 1400 }],
+  ['East Kowloon Cultural Centre (The Hall)', { seats: 1200 }],
   ['Ko Shan Theatre (Theatre)', { seats: 1000 }],
   ['Kwai Tsing Theatre (Auditorium)', { seats: 900 }],
   ['Yuen Long Theatre (Auditorium)', { seats: 900 }],

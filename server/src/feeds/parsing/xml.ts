@@ -7,6 +7,9 @@ import type { InputFile } from './inputFile';
 import { createRowsSchema } from './rows';
 import { LINE_BREAK_TAG, truncateText } from './text';
 
+/** The validator's wording for a file that ends inside several elements. */
+const UNCLOSED_ELEMENTS = /^Invalid '\[(.*)\]' found\.$/;
+
 const parser = new XMLParser({
   ignoreAttributes: (name) => name.toLowerCase() !== 'id',
   attributeNamePrefix: '@',
@@ -29,7 +32,10 @@ function parseWellFormedXml({ name, text }: InputFile): Record<string, unknown> 
     return parser.parse(text.replace(LINE_BREAK_TAG, '\n'));
   } catch (error) {
     const { message, line } = error as Error & { line?: number };
-    const cause = truncateText(message.replace(/\s+/g, ' '), 200);
+    const cause = truncateText(
+      message.replace(UNCLOSED_ELEMENTS, 'Unclosed tags $1.').replace(/\s+/g, ' '),
+      200,
+    );
     // The validator puts unclosed elements at line 1, wherever the file ends.
     const location = line && line > 1 ? `${name}, line ${line}` : name;
     throw new ImportError(`${location}: not XML, or cut off: ${cause}`);
