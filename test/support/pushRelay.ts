@@ -22,3 +22,16 @@ export async function startTestRelay() {
     close: listener.close,
   });
 }
+
+/** Gives `userId` a session with an Android token for each of `phoneCount` phones. */
+export function insertPushTokens(server, userId, phoneCount, topics) {
+  return server.runSql(
+    `with created as (
+       insert into sessions (token_hash, user_id, expires_at)
+       select 'phone-' || number, $1, now() + interval '1 day' from generate_series(1, $2) number
+       returning token_hash)
+     insert into push_tokens (session_hash, user_id, token, platform, topics)
+     select token_hash, $1, token_hash, 'android', $3 from created`,
+    [userId, phoneCount, topics],
+  );
+}

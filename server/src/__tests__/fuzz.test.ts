@@ -1,10 +1,14 @@
 import '../../../test/support/seedProperties';
 
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 
 import * as fc from 'fast-check';
 
+import { APPLE_APP_LINK, APPLE_RETURN_PATH } from '@/core/contract/apple';
+
+import { createAppleCredential } from '../../../test/support/apple';
 import {
   buildBooking,
   buildExpense,
@@ -14,6 +18,7 @@ import {
   buildVehicle,
 } from '../../../test/support/records';
 import { startTestServer } from '../../../test/support/server';
+import { buildApi } from '../api';
 
 const EDGE_VALUES = [
   '',
@@ -44,6 +49,13 @@ const values = fc.oneof(
   fc.constantFrom(...EDGE_VALUES),
   fc.jsonValue({ stringUnit: 'binary' }),
 );
+const texts = values.map((value) =>
+  (typeof value === 'string' ? value : JSON.stringify(value)).slice(0, 500).toWellFormed(),
+);
+const urlComponents = fc.oneof(
+  texts.map(encodeURIComponent),
+  fc.constantFrom('%', '%ff', '%ed%a0%80', '%0d%0a'),
+);
 
 const BODY_BUILDERS = {
   'PUT /profile': () => buildProfile({ updatedAt: new Date().toISOString() }),
@@ -53,6 +65,20 @@ const BODY_BUILDERS = {
   'PUT /bookings/:id': buildBooking,
   'POST /auth/otp/request': () => ({ email: 'chan@example.com' }),
   'POST /auth/otp/verify': () => ({ email: 'chan@example.com', code: '123456' }),
+  'POST /auth/apple': () => createAppleCredential(server, { email: 'chan@example.com' }),
+  'POST /feedback': () => ({
+    id: randomUUID(),
+    category: 'bug',
+    text: 'It froze',
+    createdAt: new Date().toISOString(),
+    appVersion: '1.0.0',
+  }),
+  'PUT /push-token': () => ({
+    token: 'ab'.repeat(32),
+    topics: ['traffic'],
+    platform: 'ios',
+    locale: 'en',
+  }),
 };
 
 let server, account;
@@ -75,29 +101,78 @@ function assertHandled({ status, body }) {
   );
 }
 
+test('every POST and PUT route has a body builder', () => {
+  const routes = buildApi(server.parts)
+    .routes.filter(({ method, path }) => ['POST', 'PUT'].includes(method) && path !== '/*')
+    .map(({ method, path }) => `${method} ${path}`);
+  assert.deepEqual(
+    new Set(routes),
+    new Set([...Object.keys(BODY_BUILDERS), `POST ${APPLE_RETURN_PATH}`]),
+  );
+});
+
+function sendBody(route, id, body) {
+  const [method, path] = route.replace(':id', id).split(' ');
+  return server.sendRequest(method, path, { token: account.token, body });
+}
+
 for (const [route, buildBody] of Object.entries(BODY_BUILDERS)) {
   test(`${route} accepts or refuses any value in any field`, () =>
     fc.assert(
       fc.asyncProperty(fc.nat(), values, async (slotIndex, value) => {
-        const body = buildBody();
-        const [method, path] = route.replace(':id', body.id).split(' ');
+        // A rate limit would refuse the value before it reaches the database.
+        await server.runSql('delete from rate_counters');
+        const body = await buildBody();
+        const { id } = body;
         const slots = listSlots(body);
         const [owner, key] = slots[slotIndex % slots.length];
         owner[key] = value;
-        assertHandled(await server.sendRequest(method, path, { token: account.token, body }));
+        assertHandled(await sendBody(route, id, body));
       }),
+    ));
+
+  test(`${route} refuses a body that is any other JSON or text`, () =>
+    fc.assert(
+      fc.asyncProperty(texts, async (text) => {
+        assert.ok([400, 422].includes((await sendBody(route, randomUUID(), text)).status));
+      }),
+      { numRuns: 30 },
+    ));
+
+  if (route.endsWith(':id')) {
+    test(`${route} refuses any other id in the path`, () =>
+      fc.assert(
+        fc.asyncProperty(urlComponents, async (component) => {
+          assert.equal(
+            (await sendBody(route, `a${component}`, buildBody())).body.error,
+            'id_mismatch',
+          );
+        }),
+        { numRuns: 30 },
+      ));
+  }
+}
+
+for (const prefix of ['/changes?after=', '/info?kind=', '/info?kind=traffic&since=']) {
+  test(`GET ${prefix} accepts or refuses any value`, () =>
+    fc.assert(
+      fc.asyncProperty(urlComponents, async (component) =>
+        assertHandled(await account.get(prefix + component)),
+      ),
     ));
 }
 
-for (const prefix of ['/changes?after=']) {
-  test(`GET ${prefix} accepts or refuses any value`, () =>
-    fc.assert(
-      fc.asyncProperty(values, async (value) => {
-        const text = (typeof value === 'string' ? value : JSON.stringify(value)).slice(0, 500);
-        assertHandled(await account.get(prefix + encodeURIComponent(text.toWellFormed())));
-      }),
-    ));
-}
+test(`POST ${APPLE_RETURN_PATH} redirects any form only to the app link`, () =>
+  fc.assert(
+    fc.asyncProperty(fc.oneof(texts, urlComponents), async (state) => {
+      const response = await fetch(server.apiUrl + APPLE_RETURN_PATH, {
+        method: 'POST',
+        body: `state=${state}`,
+        redirect: 'manual',
+      });
+      assert.ok(response.headers.get('location').startsWith(`${APPLE_APP_LINK}?state=`));
+    }),
+  ));
 
 test('JSON nested 100,000 deep is refused', async () => {
   assert.equal(

@@ -11,9 +11,10 @@ import {
 import { idSchema } from '@/core/contract/fields';
 import type { Instant } from '@/core/time';
 
+import { createArgumentParser, createUntilOption } from '../admin/arguments';
+import { describeExpiry } from '../admin/output';
 import { runWithDatabase } from '../admin/runWithDatabase';
 import { listBanners, publishBanner, retireBanner } from './banners';
-import { createArgumentParser, createUntilOption, describeExpiry } from './commandArguments';
 
 interface PublishOptions {
   zh: string;

@@ -6,7 +6,7 @@ import { DAY_MS, toInstant, type Instant } from '@/core/time';
 import { users } from '../auth/tables';
 import type { Database, Queryable } from '../database/connection';
 import { enforceRateLimit, type RateLimit } from '../limits/rateCounters';
-import { writeAsUser } from '../records/userWrite';
+import { lockUserAgainstDeletion } from './deletion';
 import { feedback } from './tables';
 
 const FEEDBACK_PER_USER: RateLimit = { name: 'feedback', maxCount: 30, windowMs: DAY_MS };
@@ -28,7 +28,8 @@ export function saveFeedback(
   message: Feedback,
   now: number,
 ): Promise<void> {
-  return writeAsUser(database, userId, async ({ transaction }) => {
+  return database.transaction(async (transaction) => {
+    await lockUserAgainstDeletion(transaction, userId);
     const { rowCount } = await transaction
       .insert(feedback)
       .values({ ...message, userId, receivedAt: toInstant(now) })

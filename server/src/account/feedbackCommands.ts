@@ -1,20 +1,15 @@
 import { writeFile } from 'node:fs/promises';
 
 import type { Command } from 'commander';
-import { z } from 'zod';
 
 import { FEEDBACK_CATEGORIES } from '@/core/contract/account';
 import { formatCsv } from '@/core/csv';
 
+import { createChoiceOption, parseDayStart } from '../admin/arguments';
+import { formatHongKongTime } from '../admin/output';
 import { runWithDatabase } from '../admin/runWithDatabase';
-import { formatHongKongTime } from '../info/reports';
-import { createArgumentParser, parseDayStart } from './commandArguments';
+import { resolveOperatorPath } from '../feeds/parsing/inputFile';
 import { listFeedback, type FeedbackFilter, type ReceivedFeedback } from './feedback';
-
-const parseCategory = createArgumentParser(
-  z.string().toLowerCase().pipe(z.enum(FEEDBACK_CATEGORIES)),
-  `one of ${FEEDBACK_CATEGORIES.join(', ')}`,
-);
 
 function describeFeedback(message: ReceivedFeedback): string {
   const { receivedAt, category, email, appVersion, text } = message;
@@ -39,7 +34,7 @@ function formatFeedbackCsv(messages: ReceivedFeedback[]): string {
 
 function addFilterOptions(command: Command): Command {
   return command
-    .option('--category <name>', FEEDBACK_CATEGORIES.join(', '), parseCategory)
+    .addOption(createChoiceOption('--category <name>', 'only this category', FEEDBACK_CATEGORIES))
     .option('--since <date>', 'received on or after this day, in Hong Kong', parseDayStart);
 }
 
@@ -60,7 +55,8 @@ export function registerFeedbackCommands(program: Command): void {
         process.stdout.write(formatFeedbackCsv(messages));
         return;
       }
-      await writeFile(file, formatFeedbackCsv(messages));
+      // The file holds drivers' addresses.
+      await writeFile(resolveOperatorPath(file), formatFeedbackCsv(messages), { mode: 0o600 });
       console.log(`Messages written to ${file}: ${messages.length}`);
     });
 }

@@ -1,22 +1,12 @@
 import type { Command } from 'commander';
-import { eq } from 'drizzle-orm';
 
-import { emailSchema } from '@/core/contract/auth';
 import type { Instant } from '@/core/time';
 
+import { createUntilOption } from '../admin/arguments';
+import { describeExpiry } from '../admin/output';
 import { runWithDatabase } from '../admin/runWithDatabase';
-import { users } from '../auth/tables';
-import type { Queryable } from '../database/connection';
-import { createArgumentParser, createUntilOption, describeExpiry } from './commandArguments';
 import { grantSubscription, listSubscribers, revokeSubscription } from './subscriptions';
-
-const parseEmail = createArgumentParser(emailSchema, 'an e-mail address');
-
-async function requireUserId(database: Queryable, email: string): Promise<string> {
-  const [user] = await database.select({ id: users.id }).from(users).where(eq(users.email, email));
-  if (!user) throw new Error(`No account has the address ${email}.`);
-  return user.id;
-}
+import { createUserArgument, runWithUser } from './userArgument';
 
 export function registerSubscriptionCommands(program: Command): void {
   const command = program
@@ -25,11 +15,11 @@ export function registerSubscriptionCommands(program: Command): void {
   command
     .command('grant')
     .description("remove a driver's ads, replacing any earlier grant")
-    .argument('<email>', "the address shown in the driver's Settings", parseEmail)
+    .addArgument(createUserArgument())
     .addOption(createUntilOption())
-    .action((email: string, { until = null }: { until?: Instant | null }) =>
-      runWithDatabase(async (database) => {
-        await grantSubscription(database, await requireUserId(database, email), until);
+    .action((emailOrId: string, { until = null }: { until?: Instant | null }) =>
+      runWithUser(emailOrId, async (database, { id, email }) => {
+        await grantSubscription(database, id, until);
         console.log(`Granted ${email} a subscription ${describeExpiry(until)}.`);
       }),
     );
@@ -44,11 +34,10 @@ export function registerSubscriptionCommands(program: Command): void {
   command
     .command('revoke')
     .description('end a grant; a purchase from a store is not affected')
-    .argument('<email>', "the driver's address", parseEmail)
-    .action((email: string) =>
-      runWithDatabase(async (database) => {
-        const userId = await requireUserId(database, email);
-        const isRevoked = await revokeSubscription(database, userId, Date.now());
+    .addArgument(createUserArgument())
+    .action((emailOrId: string) =>
+      runWithUser(emailOrId, async (database, { id, email }) => {
+        const isRevoked = await revokeSubscription(database, id, Date.now());
         if (!isRevoked) throw new Error(`${email} has no active grant.`);
         console.log(`Revoked the subscription of ${email}.`);
       }),

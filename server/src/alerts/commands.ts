@@ -1,5 +1,6 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import type { Command } from 'commander';
 import { and, desc, eq, gt } from 'drizzle-orm';
+import { z } from 'zod';
 
 import { ALERT_TOPICS, type AlertTopic } from '@/core/contract/alerts';
 import { pickText } from '@/core/contract/bilingual';
@@ -7,10 +8,11 @@ import { idSchema } from '@/core/contract/fields';
 import { CARD_KINDS, type CardKind } from '@/core/contract/info';
 import { MINUTE_MS, toInstant } from '@/core/time';
 
+import { createArgumentParser, createChoiceOption, createTextParser } from '../admin/arguments';
+import { formatHongKongTime, printTable } from '../admin/output';
 import { runWithDatabase } from '../admin/runWithDatabase';
 import type { Database } from '../database/connection';
-import { cleanText, toBilingual } from '../feeds/parsing/text';
-import { formatHongKongTime, printColumns } from '../info/reports';
+import { toBilingual } from '../feeds/parsing/text';
 import { endAlerts, raiseAlert } from './alerts';
 import { MAX_PUSH_BODY_LENGTH, MAX_PUSH_TITLE_LENGTH } from './relay';
 import { alertDeliveries, alerts } from './tables';
@@ -27,19 +29,10 @@ interface SendOptions {
   opens?: CardKind;
 }
 
-function createTextParser(maxLength: number): (text: string) => string {
-  return (text) => {
-    if (text.length > maxLength)
-      throw new InvalidArgumentError(`Expected up to ${maxLength} characters.`);
-    return cleanText(text);
-  };
-}
-
-function parseMinutes(text: string): number {
-  const minutes = Number(text);
-  if (Number.isInteger(minutes) && minutes >= 1 && minutes <= MAX_LIFETIME_MINUTES) return minutes;
-  throw new InvalidArgumentError(`Expected a whole number from 1 to ${MAX_LIFETIME_MINUTES}.`);
-}
+const parseMinutes = createArgumentParser(
+  z.coerce.number().int().min(1).max(MAX_LIFETIME_MINUTES),
+  `a whole number from 1 to ${MAX_LIFETIME_MINUTES}`,
+);
 
 async function sendAlert(options: SendOptions): Promise<void> {
   if (!options.titleZh && !options.titleEn) throw new Error('Give --title-zh, --title-en or both.');
@@ -65,9 +58,9 @@ async function printAlerts(database: Database): Promise<void> {
     .from(alerts)
     .where(gt(alerts.expiresAt, toInstant(Date.now())))
     .orderBy(desc(alerts.createdAt));
-  printColumns([
+  printTable(
     ['Id', 'Topic', 'Raised by', 'Until (Hong Kong)', 'Pushes', 'Title'],
-    ...rows.map((row) => [
+    rows.map((row) => [
       row.alert.id,
       row.alert.topic,
       row.alert.source ?? 'operator',
@@ -75,12 +68,12 @@ async function printAlerts(database: Database): Promise<void> {
       String(row.pushCount),
       pickText(row.alert.title, 'en'),
     ]),
-  ]);
+    'No alert is running.',
+  );
 }
 
 async function endAlert(database: Database, id: string): Promise<void> {
-  const isId = idSchema.safeParse(id).success;
-  if (!isId || (await endAlerts(database, eq(alerts.id, id), Date.now())) === 0) {
+  if ((await endAlerts(database, eq(alerts.id, id), Date.now())) === 0) {
     throw new Error(`No running alert has the id "${id}". See "alerts list".`);
   }
   console.log(`Ended alert ${id}.`);
@@ -96,7 +89,7 @@ export function registerAlertCommands(program: Command): void {
     .command('send')
     .description("send an alert to a topic's subscribers")
     .addOption(
-      new Option('--topic <topic>', 'who receives it').choices(ALERT_TOPICS).makeOptionMandatory(),
+      createChoiceOption('--topic <topic>', 'who receives it', ALERT_TOPICS).makeOptionMandatory(),
     )
     .option('--title-zh <text>', 'the title in Chinese', parseTitle)
     .option('--title-en <text>', 'the title in English', parseTitle)
@@ -104,7 +97,9 @@ export function registerAlertCommands(program: Command): void {
     .option('--body-en <text>', 'the message in English', parseBody)
     .option('--minutes <count>', 'how long until it expires', parseMinutes, 120)
     .addOption(
-      new Option('--opens <kind>', "the list that a tap opens, if not the topic's").choices(
+      createChoiceOption(
+        '--opens <kind>',
+        "the list that a tap opens, if not the topic's",
         CARD_KINDS,
       ),
     )
@@ -114,7 +109,8 @@ export function registerAlertCommands(program: Command): void {
     .description('list the running alerts')
     .action(() => runWithDatabase(printAlerts));
   command
-    .command('end <id>')
+    .command('end')
     .description('end an alert early')
+    .argument('<id>', "the alert's id", createArgumentParser(idSchema, 'an id from "alerts list"'))
     .action((id: string) => runWithDatabase((database) => endAlert(database, id)));
 }

@@ -1,4 +1,4 @@
-import { and, arrayContains, between, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, between, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import type { Locale } from '@/core/contract/profile';
 import { toInstant } from '@/core/time';
@@ -6,7 +6,6 @@ import { toInstant } from '@/core/time';
 import { sessions } from '../auth/tables';
 import type { Database, Queryable } from '../database/connection';
 import { profiles } from '../records/tables';
-import type { StoredAlert } from './alerts';
 import { claimDeliveries, releaseDeliveries } from './deliveries';
 import type { PushRelay } from './relay';
 import { alerts, pushTokens } from './tables';
@@ -21,10 +20,6 @@ export interface PushBatch {
   lastId: number;
 }
 
-function matchSubscribers(alert: StoredAlert): SQL {
-  return arrayContains(pushTokens.topics, [alert.topic]);
-}
-
 /** Marks the new alerts as dispatched and returns their batches, to be queued in `transaction`. */
 export async function takePushBatches(transaction: Queryable, now: number): Promise<PushBatch[]> {
   const newAlerts = await transaction
@@ -32,18 +27,18 @@ export async function takePushBatches(transaction: Queryable, now: number): Prom
     .set({ isDispatched: true })
     .where(and(eq(alerts.isDispatched, false), gt(alerts.expiresAt, toInstant(now))))
     .returning();
+  if (newAlerts.length === 0) return [];
 
+  // Non-subscribers count too, so that a later subscription cannot grow a range past BATCH_SIZE.
+  const tokens = await transaction
+    .select({ id: pushTokens.id })
+    .from(pushTokens)
+    .orderBy(pushTokens.id);
   const batches: PushBatch[] = [];
-  for (const alert of newAlerts) {
-    const subscribers = await transaction
-      .select({ id: pushTokens.id })
-      .from(pushTokens)
-      .where(matchSubscribers(alert))
-      .orderBy(pushTokens.id);
-    for (let start = 0; start < subscribers.length; start += BATCH_SIZE) {
-      const ids = subscribers.slice(start, start + BATCH_SIZE).map((subscriber) => subscriber.id);
-      batches.push({ alertId: alert.id, firstId: Math.min(...ids), lastId: Math.max(...ids) });
-    }
+  for (let start = 0; start < tokens.length; start += BATCH_SIZE) {
+    const ids = tokens.slice(start, start + BATCH_SIZE).map((token) => token.id);
+    const range = { firstId: Math.min(...ids), lastId: Math.max(...ids) };
+    batches.push(...newAlerts.map((alert) => ({ alertId: alert.id, ...range })));
   }
   return batches;
 }
@@ -74,7 +69,7 @@ export async function sendPushBatch(
     .where(
       and(
         between(pushTokens.id, firstId, lastId),
-        matchSubscribers(alert),
+        arrayContains(pushTokens.topics, [alert.topic]),
         isNull(sessions.revokedAt),
         gt(sessions.expiresAt, toInstant(now)),
       ),

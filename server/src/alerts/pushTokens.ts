@@ -2,6 +2,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { PushToken } from '@/core/contract/alerts';
 
+import { lockUserAgainstDeletion } from '../account/deletion';
 import type { SessionInfo } from '../auth/sessions';
 import type { Database } from '../database/connection';
 import { pushTokens } from './tables';
@@ -21,6 +22,7 @@ export async function savePushToken(
     locale: locale ?? null,
   };
   await database.transaction(async (transaction) => {
+    await lockUserAgainstDeletion(transaction, userId);
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${`push ${token}`}))`);
     await transaction
       .delete(pushTokens)

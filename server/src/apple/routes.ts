@@ -20,7 +20,12 @@ const MAX_RETURN_FORM_LENGTH = 8192;
 
 export function buildAppleRoutes(parts: ApiParts): Hono {
   const { apple, database, logger, now } = parts;
-  if (!apple) return new Hono();
+  if (!apple) {
+    // Without this route the request would reach the session check, and get a misleading 401.
+    return new Hono().on('POST', ['/auth/apple', APPLE_RETURN_PATH], () => {
+      throw new ApiError(404, 'apple_not_configured');
+    });
+  }
 
   return new Hono()
     .post(APPLE_RETURN_PATH, async (context) => {

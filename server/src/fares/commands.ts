@@ -1,8 +1,9 @@
 import type { Command } from 'commander';
 
 import { findTableInForce } from '@/core/fares/fareTables';
-import { formatClockTime, formatIsoDate, toMillis } from '@/core/time';
+import { toMillis } from '@/core/time';
 
+import { formatHongKongTime } from '../admin/output';
 import { runWithDatabase } from '../admin/runWithDatabase';
 import type { Database } from '../database/connection';
 import {
@@ -28,7 +29,7 @@ async function printFareTables(database: Database): Promise<void> {
     const columns = [
       table.taxiType.padEnd(10),
       describeStatus(table, tables).padEnd(10),
-      `from ${formatIsoDate(table.effectiveFrom)} ${formatClockTime(table.effectiveFrom)} HKT`,
+      `from ${formatHongKongTime(table.effectiveFrom)} HKT`,
       `version ${table.version}:`,
       `flag fall ${table.flagFallHkd}, steps ${table.step1Hkd} to ${table.thresholdHkd}, then ${table.step2Hkd}`,
     ];

@@ -1,4 +1,4 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 
 import { TAXI_TYPES, type TaxiType } from '@/core/contract/vehicle';
 import { findTableInForce } from '@/core/fares/fareTables';
@@ -14,6 +14,7 @@ import {
 import { calculateTaxiFare } from '@/core/fares/taxiFare';
 import type { Instant } from '@/core/time';
 
+import { createChoiceOption } from '../admin/arguments';
 import { parseEffectiveFrom, readFareTableFile } from './tableFile';
 
 interface QuoteOptions {
@@ -27,7 +28,7 @@ interface QuoteOptions {
   at?: Instant;
 }
 
-function createArgumentParser(
+function createNumberParser(
   parse: (text: string) => ParsedInput,
   expected: string,
 ): (text: string) => number {
@@ -65,22 +66,22 @@ export function registerQuoteCommand(fares: Command): void {
     .command('quote')
     .description('price a trip from a table file, without a database; the last line is the fare')
     .requiredOption('--table <file>', 'a JSON array of fare tables')
-    .addOption(new Option('--type <type>', 'taxi type').choices(TAXI_TYPES).makeOptionMandatory())
+    .addOption(createChoiceOption('--type <type>', 'taxi type', TAXI_TYPES).makeOptionMandatory())
     .requiredOption(
       '--km <distance>',
       'distance in kilometres',
-      createArgumentParser(parseDistanceM, `0 to ${MAX_DISTANCE_KM}, with up to 3 decimals`),
+      createNumberParser(parseDistanceM, `0 to ${MAX_DISTANCE_KM}, with up to 3 decimals`),
     )
     .option(
       '--wait <minutes>',
       'waiting time',
-      createArgumentParser(parseWaitingS, `0 to ${MAX_WAITING_MIN}, with up to 2 decimals`),
+      createNumberParser(parseWaitingS, `0 to ${MAX_WAITING_MIN}, with up to 2 decimals`),
       0,
     )
     .option(
       '--tolls <hkd>',
       'tolls',
-      createArgumentParser(parseTollsHkd, `0 to ${MAX_TOLLS_HKD}, with up to 1 decimal`),
+      createNumberParser(parseTollsHkd, `0 to ${MAX_TOLLS_HKD}, with up to 1 decimal`),
       0,
     )
     .option(

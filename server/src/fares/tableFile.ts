@@ -7,6 +7,7 @@ import type { Instant } from '@/core/time';
 
 import { getStartOfDate, parseDate, parseDateTime } from '../feeds/parsing/dates';
 import { parseJsonFile, readInputFile } from '../feeds/parsing/inputFile';
+import { createRowsSchema } from '../feeds/parsing/rows';
 
 const MAX_TABLES_PER_FILE = 100;
 
@@ -59,10 +60,8 @@ const fileTableSchema = z
     error: 'Expected at least flagFallHkd',
   });
 
-const tableFileSchema = z
-  .array(fileTableSchema)
-  .min(1)
-  .max(MAX_TABLES_PER_FILE, { abort: true })
+const tableFileSchema = createRowsSchema(fileTableSchema, MAX_TABLES_PER_FILE)
+  .refine((tables) => tables.length > 0, 'no tables')
   .superRefine((tables, context) => {
     for (const field of ['version', 'effectiveFrom'] as const) {
       const keys = tables.map((table) => `${table.taxiType} ${table[field]}`);

@@ -2,8 +2,9 @@ import type { Command } from 'commander';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/time';
 
+import { printTable } from '../admin/output';
 import { runWithDatabase } from '../admin/runWithDatabase';
-import { describeChanges, printColumns } from '../info/reports';
+import { describeChanges } from '../info/reports';
 import { runWorkerProcess } from '../jobs/workerProcess';
 import { createLogger } from '../logging';
 import { fetchFeed } from './fetchFeed';
@@ -26,16 +27,22 @@ async function printStatus(): Promise<void> {
   const feeds = readFeedSettings(process.env);
   await runWithDatabase(async (database) => {
     const statuses = await getSourceStatuses(database, feeds, Date.now());
-    printColumns([
+    printTable(
       ['Source', 'State', 'Items', 'Last read', 'Last error'],
-      ...statuses.map((status) => [
+      statuses.map((status) => [
         status.source,
         describeState(status),
         String(status.itemCount),
         status.ageMs === null ? 'never' : formatAge(status.ageMs),
         status.lastError ? `${formatAge(status.lastError.ageMs)}: ${status.lastError.message}` : '',
       ]),
-    ]);
+      'No source is loaded. Run "reference load", and see "feeds --help".',
+    );
+    const unsetNames = FEED_FORMATS.filter(
+      (format) => !statuses.some((status) => status.source === format.name),
+    ).map(getSettingName);
+    if (unsetNames.length > 0)
+      console.log(`\nNot set, and never imported: ${unsetNames.join(', ')}`);
     for (const year of await findMissingHolidayYears(database, Date.now())) {
       console.log(
         `\nThe holidays of ${year} are not loaded: in that year, drivers see both the weekday and the holiday toll.`,

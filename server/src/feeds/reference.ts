@@ -13,7 +13,7 @@ import type { SourceContent } from '../info/imports';
 import { completeDrafts, type InfoDraft } from '../info/items';
 import { SERVER_DIRECTORY } from '../paths';
 import { parseCsv } from './csv/parseCsv';
-import { parseJsonFile, readInputFile, resolveInputPath } from './parsing/inputFile';
+import { parseJsonFile, readInputFile, resolveOperatorPath } from './parsing/inputFile';
 
 export const REFERENCE_DIRECTORY = path.join(SERVER_DIRECTORY, 'reference');
 
@@ -34,7 +34,7 @@ const tunnelsSchema = z
 
 /** In a checkout the directory has no tunnels file: the app's bundled definition is the one file. */
 async function readTunnelDrafts(filePath: string): Promise<InfoDraft[]> {
-  const tunnels = existsSync(resolveInputPath(filePath))
+  const tunnels = existsSync(resolveOperatorPath(filePath))
     ? parseJsonFile(await readInputFile(filePath), tunnelsSchema)
     : BUNDLED_TUNNELS;
   return tunnels.map((definition) => ({

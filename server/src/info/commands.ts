@@ -1,17 +1,19 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import type { Command } from 'commander';
+import { z } from 'zod';
 
 import { INFO_KINDS, type InfoKind } from '@/core/contract/info';
 
-import { registerFeedCommands } from '../feeds/commands';
+import { createArgumentParser, createChoiceOption, createTextParser } from '../admin/arguments';
 import { DATE_ORDERS, type DateOrder } from '../feeds/csv/dateCells';
 import { CSV_LAYOUTS } from '../feeds/csv/layouts';
 import { parseCsv } from '../feeds/csv/parseCsv';
-import { readFeed } from '../feeds/feedFormat';
+import { readFeed, type FeedFormat } from '../feeds/feedFormat';
 import { FEED_FORMATS } from '../feeds/formats';
 import { readInputFile } from '../feeds/parsing/inputFile';
-import { cleanText, tagLanguage } from '../feeds/parsing/text';
+import { tagLanguage } from '../feeds/parsing/text';
 import { readReferenceFiles, REFERENCE_DIRECTORY } from '../feeds/reference';
 import { registerHistoryCommands } from './historyCommands';
+import { ImportError } from './importError';
 import { completeDrafts } from './items';
 import { addDryRunOptions, runImport, type DryRunOptions } from './runImport';
 
@@ -24,15 +26,10 @@ interface CsvOptions {
   dateOrder?: DateOrder;
 }
 
-function parseSourceName(text: string): string {
-  if (/^[a-z0-9-]{1,40}$/.test(text)) return text;
-  throw new InvalidArgumentError('Expected up to 40 lower-case letters, digits and hyphens.');
-}
-
-function parseCredit(text: string): string {
-  if (text.length <= MAX_CREDIT_LENGTH) return cleanText(text);
-  throw new InvalidArgumentError(`Expected up to ${MAX_CREDIT_LENGTH} characters.`);
-}
+const parseSourceName = createArgumentParser(
+  z.string().regex(/^[a-z0-9-]{1,40}$/),
+  'up to 40 lower-case letters, digits and hyphens',
+);
 
 function describeCsvColumns(): string {
   const lines = Object.entries(CSV_LAYOUTS).map(([kind, { fields, requiredFields }]) => {
@@ -40,6 +37,22 @@ function describeCsvColumns(): string {
     return `  ${kind.padEnd(8)} ${names.join(' ')}`;
   });
   return `\nColumns (* is required; for two languages write title_zh and title_en):\n${lines.join('\n')}`;
+}
+
+async function importFeedFiles(
+  format: FeedFormat,
+  filePaths: string[],
+  options: DryRunOptions,
+): Promise<void> {
+  const files = await Promise.all(filePaths.map(readInputFile));
+  try {
+    await runImport([readFeed(format, files, Date.now())], options);
+  } catch (error) {
+    if (!(error instanceof ImportError)) throw error;
+    throw new ImportError(
+      `${error.message}\nNothing was imported. ${format.name} reads ${format.description}.`,
+    );
+  }
 }
 
 async function importCsv(filePath: string, options: CsvOptions & DryRunOptions): Promise<void> {
@@ -60,20 +73,21 @@ function registerImportCommands(program: Command): void {
     command
       .command(`${format.name} <files...>`)
       .description(format.description)
-      .action(async (filePaths: string[]) => {
-        const files = await Promise.all(filePaths.map(readInputFile));
-        await runImport([readFeed(format, files, Date.now())], command.opts());
-      });
+      .action((filePaths: string[]) => importFeedFiles(format, filePaths, command.opts()));
   }
   command
     .command('csv <file>')
     .description('a spreadsheet of any kind, saved as CSV UTF-8')
     .addOption(
-      new Option('--kind <kind>', 'the kind of item').choices(INFO_KINDS).makeOptionMandatory(),
+      createChoiceOption('--kind <kind>', 'the kind of item', INFO_KINDS).makeOptionMandatory(),
     )
     .option('--source <name>', 'the source to replace (default: csv-<kind>)', parseSourceName)
-    .option('--credit <name>', 'the publisher that the app credits', parseCredit)
-    .addOption(new Option('--date-order <order>', 'how to read 1/2/2027').choices(DATE_ORDERS))
+    .option(
+      '--credit <name>',
+      'the publisher that the app credits',
+      createTextParser(MAX_CREDIT_LENGTH),
+    )
+    .addOption(createChoiceOption('--date-order <order>', 'how to read 1/2/2027', DATE_ORDERS))
     .addHelpText('after', describeCsvColumns)
     .action((filePath: string, options: CsvOptions) =>
       importCsv(filePath, { ...options, ...command.opts() }),
@@ -90,5 +104,4 @@ export function registerInfoCommands(program: Command): void {
     .action(async (directory: string, options: DryRunOptions) =>
       runImport(await readReferenceFiles(directory, Date.now()), options),
     );
-  registerFeedCommands(program);
 }

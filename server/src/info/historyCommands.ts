@@ -1,10 +1,11 @@
 import type { Command } from 'commander';
 import { TransactionRollbackError } from 'drizzle-orm';
 
+import { formatHongKongTime, printTable } from '../admin/output';
 import { runWithDatabase } from '../admin/runWithDatabase';
 import type { Database, Queryable } from '../database/connection';
 import { clearSource, listImports, rollBackImport, type ImportSummary } from './imports';
-import { describeChanges, formatHongKongTime, printColumns } from './reports';
+import { describeChanges } from './reports';
 import { DRY_RUN_NOTICE, type DryRunOptions } from './runImport';
 
 async function printHistory(database: Database, source: string | undefined): Promise<void> {
@@ -14,9 +15,9 @@ async function printHistory(database: Database, source: string | undefined): Pro
     const current = history.find((other) => other.source === entry.source && !other.isRolledBack);
     return entry === current ? 'in force' : '';
   };
-  printColumns([
+  printTable(
     ['Source', 'Version', 'Kind', 'Items', 'Imported (Hong Kong)', 'State'],
-    ...history.map((entry) => [
+    history.map((entry) => [
       entry.source,
       String(entry.version),
       entry.kind,
@@ -24,7 +25,8 @@ async function printHistory(database: Database, source: string | undefined): Pro
       formatHongKongTime(entry.importedAt),
       describeState(entry),
     ]),
-  ]);
+    'No import is kept.',
+  );
 }
 
 async function rollBackSource(transaction: Queryable, source: string): Promise<string> {

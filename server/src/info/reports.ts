@@ -1,27 +1,10 @@
 import { pickText } from '@/core/contract/bilingual';
 import type { InfoItem } from '@/core/contract/info';
-import { formatClockTime, formatIsoDate, type Time } from '@/core/time';
 
+import { formatHongKongTime } from '../admin/output';
 import type { ItemChanges } from './items';
 
 const MAX_LISTED_CHANGES = 20;
-
-export function formatHongKongTime(time: Time): string {
-  return `${formatIsoDate(time)} ${formatClockTime(time)}`;
-}
-
-export function printColumns(rows: string[][]): void {
-  const getWidth = (index: number): number =>
-    Math.max(...rows.map((row) => row[index]?.length ?? 0));
-  for (const row of rows) {
-    console.log(
-      row
-        .map((cell, index) => cell.padEnd(getWidth(index)))
-        .join('  ')
-        .trimEnd(),
-    );
-  }
-}
 
 export function describeChanges({ added, changed, removed }: ItemChanges): string {
   return `${added.length} added, ${changed.length} changed, ${removed.length} removed`;

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { after, before, beforeEach, test } from 'node:test';
 
 import { parse } from 'csv-parse/sync';
@@ -69,6 +72,16 @@ test('the feedback export keeps text whole, and a formula as text', async () => 
   }
   const rows = parse((await runCommand('feedback', 'export')).stdout, { bom: true, columns: true });
   assert.deepEqual(rows.map((row) => row.Text).sort(), ["'=1+1", '紅隧,"𠝹"\n第二行']);
+});
+
+test('an exported file is private, and in the directory in which npm was run', async (context) => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'flagfall-feedback-'));
+  context.after(() => rmSync(directory, { recursive: true }));
+  await runAdmin(['feedback', 'export', 'feedback.csv'], {
+    DATABASE_URL: server.databaseUrl,
+    INIT_CWD: directory,
+  });
+  assert.equal(statSync(path.join(directory, 'feedback.csv')).mode & 0o777, 0o600);
 });
 
 test('the feedback list filters by category', async () => {

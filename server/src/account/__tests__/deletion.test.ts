@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
   callRoute,
@@ -60,3 +61,30 @@ test('the same address then signs in to a new, empty account', async () => {
   assert.notEqual(userId, account.userId);
   assert.equal(profileExists, false);
 });
+
+test('a deletion is logged with the user id, and not the address', async () => {
+  await account.delete('/account');
+  const [line] = server.logLines.filter((candidate) => candidate.includes(account.userId));
+  assert.equal(JSON.parse(line).msg, 'account deleted');
+  assert.ok(!server.logLines.join().includes(account.email));
+});
+
+async function waitForBlockedQuery() {
+  const query = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  while ((await server.runSql(query)).length === 0) await sleep(10);
+}
+
+for (const route of ['PUT /push-token', 'POST /feedback', 'PUT /shifts/:id', 'PUT /profile']) {
+  test(`${route} answers 410 when a deletion commits during the request`, async (context) => {
+    const { token } = await server.signIn(account.email);
+    const connection = await server.parts.database.$client.connect();
+    context.after(() => connection.release(true));
+    await connection.query('begin');
+    await connection.query('delete from users where id = $1', [account.userId]);
+    const reply = callRoute(server, route, { token });
+    await waitForBlockedQuery();
+    await connection.query('commit');
+    assert.equal((await reply).status, 410);
+  });
+}

@@ -4,7 +4,7 @@ import { after, before, beforeEach, test } from 'node:test';
 import { DAY_MS, toInstant } from '@/core/time';
 
 import { sendAlert } from '../../../../test/support/info';
-import { startTestRelay } from '../../../../test/support/pushRelay';
+import { insertPushTokens, startTestRelay } from '../../../../test/support/pushRelay';
 import { buildProfile } from '../../../../test/support/records';
 import { startTestServer } from '../../../../test/support/server';
 import { sendPushBatch, takePushBatches } from '../fanOut';
@@ -47,6 +47,15 @@ test("only the topic's subscribers are pushed to", async () => {
   await subscribe('last');
   await pushAlert();
   assert.deepEqual(gorush.listTokens(), ['first', 'last']);
+});
+
+test('a batch stays within 500 tokens when phones subscribe after it is queued', async () => {
+  await insertPushTokens(server, driver.userId, 600, []);
+  await subscribe('last');
+  const { batches } = await queueAlert();
+  await server.runSql("update push_tokens set topics = '{traffic}'");
+  await sendBatches(batches);
+  assert.deepEqual(gorush.notifications.map(({ tokens }) => tokens.length).sort(), [102, 500]);
 });
 
 test('a batch that runs twice pushes once', async () => {

@@ -8,8 +8,8 @@ import { MINUTE_MS } from '@/core/time';
 
 import { createAppleCredential, hasAppleRefreshToken } from '../../../../test/support/apple';
 import { generateEmail, startTestServer } from '../../../../test/support/server';
+import { buildApi } from '../../api';
 import { createAppleClient } from '../client';
-import { buildAppleRoutes } from '../routes';
 
 let server, email;
 before(async () => (server = await startTestServer()));
@@ -155,6 +155,11 @@ test('the return route redirects to the fixed app link, with only the known fiel
   );
 });
 
-test('without Apple settings there is no Apple route', () => {
-  assert.deepEqual(buildAppleRoutes({ ...server.parts, apple: null }).routes, []);
+test('without Apple settings the API names that as the cause', async () => {
+  const api = buildApi({ ...server.parts, apple: null });
+  const response = await api.request('/auth/apple', { method: 'POST', body: '{}' });
+  assert.deepEqual(
+    [response.status, await response.json()],
+    [404, { error: 'apple_not_configured' }],
+  );
 });

@@ -62,6 +62,12 @@ test('a relative path counts from the directory in which npm was run', async () 
   );
 });
 
+test('a file of more than 100 tables is refused', () =>
+  assert.rejects(
+    readFareTableFile(writeTableFile(Array(101).fill(buildFareTable()))),
+    /more than 100 rows/,
+  ));
+
 test('quote refuses a distance out of range', async () => {
   const result = await runQuote(writeTableFile([buildFareTable()]), ['--km', '201']);
   assert.equal(result.exitCode, 1);

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
+import { getSystemErrorMessage } from 'node:util';
 
 import type { z } from 'zod';
 
@@ -43,12 +44,17 @@ function decodeText(name: string, bytes: Uint8Array): string {
 }
 
 /** npm runs a script in the project's root, and names the operator's own directory in INIT_CWD. */
-export function resolveInputPath(filePath: string): string {
+export function resolveOperatorPath(filePath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '.', filePath);
 }
 
 export function readInputFile(filePath: string): Promise<InputFile> {
-  return readInputStream(filePath, createReadStream(resolveInputPath(filePath)));
+  return readInputStream(filePath, createReadStream(resolveOperatorPath(filePath))).catch(
+    (error: NodeJS.ErrnoException) => {
+      if (error.errno === undefined) throw error;
+      throw new ImportError(`${filePath}: cannot be read: ${getSystemErrorMessage(error.errno)}`);
+    },
+  );
 }
 
 export function parseJsonFile<Value>(file: InputFile, schema: z.ZodType<Value>): Value {

@@ -117,6 +117,10 @@ test('the status names missing holidays without failing', async () => {
   assert.match(stdout, /holidays of \d{4} are not loaded/);
 });
 
+test('the status names the feeds that have no address', async () => {
+  assert.match((await runCommand('feeds', 'status')).stdout, /Not set.*FEED_TD_TRAFFIC/);
+});
+
 test('the status fails when a source has gone quiet', async () => {
   await publishItems(server, 'traffic', [], {
     time: Date.now() - 3 * HOUR_MS,

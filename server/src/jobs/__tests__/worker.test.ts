@@ -6,7 +6,7 @@ import { DAY_MS } from '@/core/time';
 
 import { generateStands } from '../../../../dev/services/feeds/facilities';
 import { sendAlert } from '../../../../test/support/info';
-import { startTestRelay } from '../../../../test/support/pushRelay';
+import { insertPushTokens, startTestRelay } from '../../../../test/support/pushRelay';
 import { startTestServer } from '../../../../test/support/server';
 import { tdStands } from '../../feeds/formats/tdStands';
 import { startListener } from '../../http/listen';
@@ -55,15 +55,7 @@ test(
   TEST_OPTIONS,
   async () => {
     const { userId } = await server.signIn();
-    await server.runSql(
-      `with created as (
-       insert into sessions (token_hash, user_id, expires_at)
-       select 'phone-' || number, $1, now() + interval '1 day' from generate_series(1, 1200) number
-       returning token_hash)
-     insert into push_tokens (session_hash, user_id, token, platform, topics)
-     select token_hash, $1, token_hash, 'android', '{traffic}' from created`,
-      [userId],
-    );
+    await insertPushTokens(server, userId, 1200, ['traffic']);
     gorush.failureCount = 1;
     await sendAlert(server);
     await waitUntilIdle();
@@ -79,10 +71,12 @@ test('the clean-up deletes rows only once they have expired', TEST_OPTIONS, asyn
   await server.signIn();
   await server.sendRequest('POST', '/auth/otp/request', { body: { email: 'waiting@example.com' } });
   await sendAlert(server, { topic: 'airport' });
-  const tables = ['sign_in_codes', 'sessions', 'rate_counters', 'alerts'];
+  await server.runSql(`insert into banners (id, text_zh, text_en, published_at, expires_at)
+    values (gen_random_uuid(), '洗車', 'Car wash', now(), now() + interval '1 day')`);
+  const tables = ['sign_in_codes', 'sessions', 'rate_counters', 'alerts', 'banners'];
 
   await deleteExpiredData(server.parts.database, Date.now());
   assert.ok((await Promise.all(tables.map(countRows))).every((count) => count > 0));
   await deleteExpiredData(server.parts.database, Date.now() + 181 * DAY_MS);
-  assert.deepEqual(await Promise.all(tables.map(countRows)), [0, 0, 0, 0]);
+  assert.deepEqual(await Promise.all(tables.map(countRows)), [0, 0, 0, 0, 0]);
 });

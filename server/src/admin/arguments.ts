@@ -1,14 +1,9 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 
-import {
-  combineDateAndTime,
-  DAY_MS,
-  formatIsoDate,
-  toInstant,
-  toMillis,
-  type Instant,
-} from '@/core/time';
+import { combineDateAndTime, DAY_MS, toInstant, toMillis, type Instant } from '@/core/time';
+
+import { cleanText } from '../feeds/parsing/text';
 
 /** Year first only, because `1/2/2027` names two different days. */
 const dayStartSchema = z
@@ -29,6 +24,28 @@ export function createArgumentParser<Value>(
   };
 }
 
+export function createTextParser(maxLength: number): (text: string) => string {
+  return createArgumentParser(
+    z.string().max(maxLength).transform(cleanText),
+    `up to ${maxLength} characters`,
+  );
+}
+
+/** An option that takes one of `choices`, in any letter case. */
+export function createChoiceOption(
+  flags: string,
+  description: string,
+  choices: readonly string[],
+): Option {
+  const choiceSchema = z
+    .string()
+    .transform((text) => choices.find((choice) => choice.toLowerCase() === text.toLowerCase()))
+    .pipe(z.string());
+  return new Option(flags, description)
+    .choices(choices)
+    .argParser(createArgumentParser(choiceSchema, `one of ${choices.join(', ')}`));
+}
+
 export const parseDayStart = createArgumentParser(
   dayStartSchema,
   'a real date with the year first, such as 2027-03-31',
@@ -44,8 +61,4 @@ export function createUntilOption(): Option {
   return new Option('--until <date>', 'the last day, in Hong Kong (default: no end)').argParser(
     parseExpiry,
   );
-}
-
-export function describeExpiry(expiresAt: Instant | null): string {
-  return expiresAt ? `until ${formatIsoDate(expiresAt)}` : 'with no end date';
 }
