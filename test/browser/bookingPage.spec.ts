@@ -2,6 +2,7 @@ import { formatClockTime, MINUTE_MS, toInstant, toMillis } from '@/core/time';
 
 import {
   addMinutesToNow,
+  fillBookingForm,
   readServerBookings,
   readReminderTimes,
   uploadBooking,
@@ -185,6 +186,25 @@ test('a pickup moved earlier than its lead time still gets a reminder', async ({
   await expect
     .poll(() => readReminderTimes(phone))
     .toEqual([toInstant(toMillis(estimatedAt) - 15 * MINUTE_MS)]);
+});
+
+test('a booking entered for a flight already late is not offered that delay again', async ({
+  phone,
+  account,
+  server,
+}) => {
+  const [scheduledAt, estimatedAt] = [addMinutesToNow(60), addMinutesToNow(150)];
+  await publishArrival(server, { scheduledAt, estimatedAt, status: 'estimated' });
+  await phone.signIn(account.email);
+  await phone.tapTab('Info');
+  await expect(phone.getByTestId('card-flight')).toContainText('Updated');
+  await phone.tapTab('Home');
+  await phone.tapButton('Add booking');
+  await fillBookingForm(phone, addMinutesToNow(180), 'Airport');
+  await phone.fillField('Flight number', 'cx 505');
+  await phone.tapButton('Save');
+  await expect(phone.getText('CX505 Delayed to')).toBeVisible();
+  await expect(phone.getText('Move to')).toBeHidden();
 });
 
 for (const [status, estimatedMinutes, expectedText] of [

@@ -44,7 +44,9 @@ export default function FlightsRoute(): ReactElement {
           {!isSearching && (
             <>
               <Card>
-                <Typography color="quiet">{t('flights.chartTitle')}</Typography>
+                <Typography color="quiet" maxScale={1.3}>
+                  {t('flights.chartTitle')}
+                </Typography>
                 <ArrivalsChart flights={items} now={now} />
               </Card>
               <ArrivalWindowInput value={windowChoice} now={now} onChange={setWindowChoice} />

@@ -9,6 +9,7 @@ import { useInfo } from '@/hooks/useInfo';
 import { usePosition } from '@/hooks/usePosition';
 import { Notice } from '@/ui/components/Notice';
 import { OptionGroup } from '@/ui/components/OptionGroup';
+import { TextScaleLimit } from '@/ui/components/TextScaleLimit';
 import { DetailLine, ItemCard } from '@/ui/info/list/ItemCard';
 import { LocationPrompt } from '@/ui/info/places/LocationPrompt';
 import { PlaceListPage } from '@/ui/info/places/PlaceListPage';
@@ -61,7 +62,11 @@ export default function LpgRoute(): ReactElement {
             onChange={setOrder}
           />
           {order === 'distance' && <LocationPrompt />}
-          {hasOtherMonth && <Notice message={t('lpg.otherMonth')} />}
+          {hasOtherMonth && (
+            <TextScaleLimit maxScale={1.3}>
+              <Notice message={t('lpg.otherMonth')} />
+            </TextScaleLimit>
+          )}
         </>
       }
     />

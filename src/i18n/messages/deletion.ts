@@ -21,8 +21,10 @@ export const deletion = defineMessages({
     submit: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
     confirmMessage_zero: 'This cannot be undone.',
-    confirmMessage_one: '{{count}} shift and everything else will go. This cannot be undone.',
-    confirmMessage_other: '{{count}} shifts and everything else will go. This cannot be undone.',
+    confirmMessage_one:
+      '{{count, number}} shift and everything else will go. This cannot be undone.',
+    confirmMessage_other:
+      '{{count, number}} shifts and everything else will go. This cannot be undone.',
     confirm: 'Delete everything',
     keep: 'Keep my account',
     problems: {
@@ -52,7 +54,7 @@ export const deletion = defineMessages({
     submit: '刪除我的帳戶',
     confirmTitle: '永久刪除帳戶？',
     confirmMessage_zero: '刪除後不能還原。',
-    confirmMessage_other: '{{count}} 更記錄及其他所有資料都會刪除，不能還原。',
+    confirmMessage_other: '{{count, number}} 更記錄及其他所有資料都會刪除，不能還原。',
     confirm: '全部刪除',
     keep: '保留帳戶',
     problems: {

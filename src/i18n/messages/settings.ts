@@ -92,24 +92,24 @@ export const more = defineMessages({
 export const upload = defineMessages({
   en: {
     uploaded: 'Everything is uploaded',
-    unsent_one: '{{count}} record is not uploaded',
-    unsent_other: '{{count}} records are not uploaded',
+    unsent_one: '{{count, number}} record is not uploaded',
+    unsent_other: '{{count, number}} records are not uploaded',
     lastSynced: 'Last synced {{day}} {{time}}',
     failed: 'The last sync did not work. Your records are safe on this phone, and we keep trying.',
     refused_one:
       'The server refused this record. It is kept on this phone. Check it, then sync again.',
     refused_other:
-      'The server refused {{count}} records. They are kept on this phone. Check them, then sync again.',
+      'The server refused {{count, number}} records. They are kept on this phone. Check them, then sync again.',
     kinds: { profile: 'Profile', vehicle: 'Vehicle', shift: 'Shift', booking: 'Booking' },
     deleted: '{{kind}} (deleted)',
     syncNow: 'Sync now',
   },
   zh: {
     uploaded: '所有記錄已上載',
-    unsent_other: '有 {{count}} 項記錄尚未上載',
+    unsent_other: '有 {{count, number}} 項記錄尚未上載',
     lastSynced: '上次同步：{{day}} {{time}}',
     failed: '剛才未能同步。記錄仍安全存在這部手機，我們會繼續嘗試。',
-    refused_other: '伺服器拒收 {{count}} 項記錄。記錄仍保留在手機，請檢查後再同步。',
+    refused_other: '伺服器拒收 {{count, number}} 項記錄。記錄仍保留在手機，請檢查後再同步。',
     kinds: { profile: '個人資料', vehicle: '車輛', shift: '開工記錄', booking: '預約' },
     deleted: '{{kind}}（已刪除）',
     syncNow: '立即同步',

@@ -11,7 +11,7 @@ import { useAction } from '@/ui/interaction/useAction';
 
 interface PasteButtonProps {
   disabled?: boolean;
-  /** Narrow enough to stay beside a page title under large text. */
+  /** Narrow enough to stay beside the page title on a small phone. */
   isCompact?: boolean;
 }
 
@@ -41,7 +41,7 @@ export function PasteButton({ disabled, isCompact }: PasteButtonProps): ReactEle
 
   return (
     <ActionButton
-      variant={isCompact ? 'link' : 'pill'}
+      variant="pill"
       icon={ClipboardPaste}
       label={t(isCompact ? 'bookingForm.pasteShort' : 'bookingForm.paste')}
       aria-label={t('bookingForm.paste')}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +23,5 @@ export function SaveAsBookingPriceButton(price: {
     });
   }
 
-  return (
-    <ActionButton icon={CalendarPlus} label={t('bookings.savePrice')} onPress={openNextPage} />
-  );
+  return <ActionButton label={t('bookings.savePrice')} onPress={openNextPage} />;
 }

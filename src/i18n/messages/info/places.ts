@@ -3,7 +3,7 @@ import { defineMessages } from '../../defineMessages';
 export const places = defineMessages({
   en: {
     nearest: 'Nearest {{distance}}',
-    count: '{{count}} by district',
+    count: '{{count, number}} listed',
     search: 'Street or district',
     openNow: 'Open now',
     crossHarbour: 'Cross-harbour',
@@ -31,7 +31,7 @@ export const places = defineMessages({
   },
   zh: {
     nearest: '最近 {{distance}}',
-    count: '各區共 {{count}} 個',
+    count: '各區共 {{count, number}} 個',
     search: '街道或地區',
     openNow: '現正開放',
     crossHarbour: '過海的士站',

@@ -45,13 +45,14 @@ export function BookedFlightCard({ booking }: { booking: Booking }): ReactElemen
           ? joinParts([
               pickText(flight.title, locale),
               t('flights.scheduled', { time: formatClockTime(flight.scheduledAt) }),
-              flight.hall && t('flights.hall', { hall: flight.hall }),
-              flight.belt && t('flights.belt', { belt: flight.belt }),
               flight.flightNos[0] !== booking.flightNo &&
                 t('bookingFlight.operatedAs', { flightNo: flight.flightNos[0] }),
             ])
           : t(NO_FLIGHT_MESSAGES[info.status])}
       </Typography>
+      {flight?.hall ? (
+        <Typography variant="strong">{t('flights.hall', { hall: flight.hall })}</Typography>
+      ) : null}
       <UpdatedLine info={info} />
     </Card>
   );

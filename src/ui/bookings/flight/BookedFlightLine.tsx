@@ -39,6 +39,6 @@ export function BookedFlightLine({ booking }: { booking: Booking }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: gap.lg, paddingBottom: gap.md, marginTop: -gap.xs, rowGap: gap.xs },
-  rowWithButton: { paddingBottom: gap.xs, marginTop: -gap.md },
+  rowWithButton: { paddingBottom: 0, marginTop: -gap.sm, rowGap: 0 },
   move: { marginLeft: 'auto' },
 });

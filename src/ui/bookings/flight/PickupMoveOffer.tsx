@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Booking } from '@/core/contract/booking';
 import { formatClockTime } from '@/core/time';
@@ -27,18 +28,22 @@ export function PickupMoveOffer({ booking }: { booking: Booking }): ReactElement
           duration: formatDuration(Math.abs(move.offsetMs)),
         })}
       </Typography>
-      <Inline spread wrap>
+      <Inline wrap>
         <ActionButton
           variant="secondary"
           label={t('bookingFlight.move', { time: formatClockTime(move.pickupAt) })}
+          style={styles.button}
           onPress={() => acceptMove(move)}
         />
         <ActionButton
           variant="link"
           label={t('bookingFlight.keep', { time: formatClockTime(booking.pickupAt) })}
+          style={styles.button}
           onPress={() => declineMove(move)}
         />
       </Inline>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -9,10 +9,12 @@ import { Glyph } from '@/ui/components/Glyph';
 import { Inline } from '@/ui/components/Inline';
 import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
-import { corner, gap, useIsLargeText, usePalette } from '@/ui/theme';
+import { corner, gap, usePalette } from '@/ui/theme';
 
 import { KIND_ICONS } from '../kindIcons';
 import { UpdatedLine } from '../UpdatedLine';
+
+const MAX_HEADLINE_LINE_COUNT = 5;
 
 interface HubCardProps {
   info: Info<CardKind>;
@@ -29,7 +31,6 @@ export function HubCard(props: PropsWithChildren<HubCardProps>): ReactElement {
   const { info, title, aside, headline, isCaution, children } = props;
   const { t } = useTranslation();
   const palette = usePalette();
-  const isLargeText = useIsLargeText();
   const color = isCaution ? 'caution' : 'ink';
   return (
     <Tappable
@@ -50,7 +51,7 @@ export function HubCard(props: PropsWithChildren<HubCardProps>): ReactElement {
         {info.status === 'ready' ? (
           <>
             {headline ? (
-              <Typography color={color} numberOfLines={isLargeText ? undefined : 3}>
+              <Typography color={color} numberOfLines={MAX_HEADLINE_LINE_COUNT}>
                 {headline}
               </Typography>
             ) : null}

@@ -11,7 +11,6 @@ import { useDriver } from '@/hooks/useServices';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { CardList } from '@/ui/components/Card';
 import { MenuItem } from '@/ui/components/MenuItem';
-import { useIsLargeText } from '@/ui/theme';
 
 import { useInfoFormats } from '../useInfoFormats';
 
@@ -23,7 +22,6 @@ export function RecentAlerts(): ReactElement | null {
   const { localize, formatDatedTime } = useInfoFormats();
   const { recent, poller } = useDriver().info.alerts;
   const now = useNow();
-  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   useFocusEffect(poller.watch);
 
@@ -36,7 +34,7 @@ export function RecentAlerts(): ReactElement | null {
         <MenuItem
           key={alert.id}
           testID="recent-alert"
-          icon={isLargeText ? undefined : BellRing}
+          icon={BellRing}
           title={localize(alert.title)}
           detail={t('alerts.raisedAt', { time: formatDatedTime(alert.createdAt, now) })}
           onPress={() => router.navigate(getAlertPath(alert.id, alert.path))}

@@ -25,7 +25,7 @@ export function FilterChip({ label, value, onChange }: FilterChipProps): ReactEl
       style={[styles.chip, { backgroundColor: value ? palette.ink : palette.key }]}
     >
       <Glyph icon={value ? SquareCheck : Square} color={color} size={20} />
-      <Typography color={color} maxScale={1.6}>
+      <Typography color={color} maxScale={1.3}>
         {label}
       </Typography>
     </Tappable>
@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     gap: gap.xs + 2,
     maxWidth: '100%',
     borderRadius: corner.control,
-    paddingHorizontal: gap.md,
+    paddingHorizontal: gap.sm + 2,
   },
 });

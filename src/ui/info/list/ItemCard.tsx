@@ -28,7 +28,7 @@ export function ItemCard({
         {figure ? (
           <Typography variant="figure" style={styles.figure}>
             {figure}
-            {unit ? <Typography variant="caption" color="quiet">{` ${unit}`}</Typography> : null}
+            {unit ? <Typography color="quiet">{` ${unit}`}</Typography> : null}
           </Typography>
         ) : null}
       </Inline>

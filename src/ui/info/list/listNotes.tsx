@@ -7,6 +7,7 @@ import { useFormats } from '@/hooks/useFormats';
 import type { Info } from '@/hooks/useInfo';
 import { Inline } from '@/ui/components/Inline';
 import { Notice } from '@/ui/components/Notice';
+import { TextScaleLimit } from '@/ui/components/TextScaleLimit';
 import { Typography } from '@/ui/components/Typography';
 import { gap } from '@/ui/theme';
 
@@ -30,10 +31,12 @@ export function ListPreamble({ info, refreshButton }: ListPreambleProps): ReactE
   ];
   return (
     <>
-      <Inline spread wrap style={{ marginBottom: -gap.sm }}>
-        <UpdatedLine info={info} />
-        {refreshButton}
-      </Inline>
+      <TextScaleLimit maxScale={1.3}>
+        <Inline spread wrap style={{ marginBottom: -gap.sm }}>
+          <UpdatedLine info={info} />
+          {refreshButton}
+        </Inline>
+      </TextScaleLimit>
       {info.staleReason && (
         <Typography variant="caption" color="caution">
           {t(`info.staleReasons.${info.staleReason}`)}

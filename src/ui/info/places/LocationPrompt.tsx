@@ -6,6 +6,7 @@ import { usePosition } from '@/hooks/usePosition';
 import { useDriver, usePorts } from '@/hooks/useServices';
 import { ActionButton } from '@/ui/components/ActionButton';
 import { Inline } from '@/ui/components/Inline';
+import { TextScaleLimit } from '@/ui/components/TextScaleLimit';
 
 import { DetailLine } from '../list/ItemCard';
 
@@ -19,11 +20,13 @@ export function LocationPrompt(): ReactElement | null {
   if (status === 'located') return null;
   if (status === 'undetermined') {
     return (
-      <ActionButton
-        icon={LocateFixed}
-        label={t('places.useLocation')}
-        onPress={() => void positionTracker.requestPermission()}
-      />
+      <TextScaleLimit maxScale={1.25}>
+        <ActionButton
+          icon={LocateFixed}
+          label={t('places.useLocation')}
+          onPress={() => void positionTracker.requestPermission()}
+        />
+      </TextScaleLimit>
     );
   }
   return (

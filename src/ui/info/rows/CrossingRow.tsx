@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { QueueLevel } from '@/core/contract/info';
 import type { Crossing } from '@/core/info/border';
-import { Columns } from '@/ui/components/Columns';
+import { Inline } from '@/ui/components/Inline';
 import { Tag } from '@/ui/components/Tag';
 import { Typography } from '@/ui/components/Typography';
-import type { PaletteColor } from '@/ui/theme';
+import { gap, type PaletteColor } from '@/ui/theme';
 
 import { DetailLine, ItemCard, TagRow } from '../list/ItemCard';
 import { OpenStateTag, TaxiTypeTags } from '../list/tags';
@@ -26,7 +26,7 @@ export function CrossingRow({ crossing, now }: { crossing: Crossing; now: number
     <ItemCard title={localize(crossing.title)}>
       <DetailLine parts={[localize(crossing.body)]} />
       {queue && (
-        <Columns>
+        <Inline wrap style={{ columnGap: gap.xl }}>
           {(['arrival', 'departure'] as const).map((direction) => (
             <Typography key={direction} color="quiet">
               {t(`border.${direction}`)}{' '}
@@ -35,7 +35,7 @@ export function CrossingRow({ crossing, now }: { crossing: Crossing; now: number
               </Typography>
             </Typography>
           ))}
-        </Columns>
+        </Inline>
       )}
       <TagRow>
         <OpenStateTag state={crossing.openState} now={now} />
