@@ -95,6 +95,24 @@ test('an unreadable keychain asks for a sign-in and leaves the records open', as
   assert.equal(phone.state.shifts.length, 1);
 });
 
+test('after an unreadable account list, a sign-in finds the pending fares again', async () => {
+  await logFares(phone, 1);
+  phone.ports.openStorage('phone').values.set('accounts', '[{"sto');
+  await phone.restartApp();
+  await phone.signIn(account.email);
+  assert.equal((await account.get('/changes')).body.shifts[0].incomeLines.length, 3);
+});
+
+test('a sign-out made offline revokes the token when the network returns', async () => {
+  phone.isOffline = true;
+  phone.ports.network.setOnline(false);
+  await phone.session.signOut({ eraseRecords: false });
+  phone.isOffline = false;
+  phone.ports.network.setOnline(true);
+  const query = 'select from sessions where user_id = $1 and revoked_at is not null';
+  await waitUntil(async () => (await server.runSql(query, [account.userId])).length === 1);
+});
+
 function failLaunchAt(context, failingKey) {
   const storage = phone.accountStorage;
   const { getItem } = storage;

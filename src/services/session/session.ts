@@ -113,6 +113,13 @@ export async function openSession(phone: PhoneContext): Promise<Session> {
     await closeAccount(account);
   }
 
+  /** Completes a sign-out made offline, and erases an account deleted from another phone. */
+  function revokeInactiveTokens(): void {
+    for (const account of registry.list()) {
+      if (account.status !== 'active') void connectAccount(account).revokeToken();
+    }
+  }
+
   await enqueue(async () => {
     // After a failure the account stays closed, and the next launch or sign-in tries again.
     for (const account of registry.list().filter(isClosing)) {
@@ -122,10 +129,8 @@ export async function openSession(phone: PhoneContext): Promise<Session> {
     if (account) await activateAccount(account);
   });
 
-  // Completes a sign-out made offline, and erases an account deleted from another phone.
-  for (const account of registry.list()) {
-    if (account.status !== 'active') void connectAccount(account).revokeToken();
-  }
+  revokeInactiveTokens();
+  ports.network.subscribe((isOnline) => isOnline && revokeInactiveTokens());
 
   return {
     ...readable,
