@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Button, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatClockTime, formatIsoDate, HONG_KONG_ZONE } from '@/core/time';
@@ -18,6 +18,7 @@ export function SystemDateTimePicker(props: DateTimePickerProps): ReactElement {
   }
 
   function openPicker(): void {
+    Keyboard.dismiss();
     if (Platform.OS !== 'android') return setWheelDate(new Date(value));
     DateTimePickerAndroid.open({
       mode,
@@ -46,6 +47,7 @@ export function SystemDateTimePicker(props: DateTimePickerProps): ReactElement {
             onPress={() => setWheelDate(null)}
           />
           <View
+            onAccessibilityEscape={() => setWheelDate(null)}
             style={[
               styles.sheet,
               { backgroundColor: colors.card, paddingBottom: insets.bottom + 16 },
@@ -60,7 +62,15 @@ export function SystemDateTimePicker(props: DateTimePickerProps): ReactElement {
               themeVariant={colors.scheme}
               onValueChange={(_event, date) => setWheelDate(date)}
             />
-            <Button title={doneLabel} color={colors.link} onPress={() => pickDate(wheelDate)} />
+            <Pressable
+              role="button"
+              onPress={() => pickDate(wheelDate)}
+              style={({ pressed }) => [styles.done, pressed && styles.pressed]}
+            >
+              <Text maxFontSizeMultiplier={2} style={[styles.doneLabel, { color: colors.link }]}>
+                {doneLabel}
+              </Text>
+            </Pressable>
           </View>
         </Modal>
       )}
@@ -72,4 +82,6 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   backdrop: { flex: 1 },
   sheet: { alignItems: 'center', paddingTop: 8 },
+  done: { alignSelf: 'stretch', minHeight: 56, alignItems: 'center', justifyContent: 'center' },
+  doneLabel: { fontSize: 20, fontWeight: '600' },
 });

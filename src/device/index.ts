@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
@@ -15,6 +14,7 @@ import { createFarePorts } from './fares';
 import { createInfoPorts } from './info';
 import { createWalletPorts } from './wallet';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
+import { haptics } from './haptics';
 import { createPortablePorts } from './portable';
 import { createSecretStore } from './secrets';
 import { buildSettings } from './settings';
@@ -33,10 +33,7 @@ export function createDevicePorts(apiUrl = buildSettings.apiUrl): DevicePorts {
     ...createWalletPorts(),
     // A background launch on a locked phone must still be able to read the session token.
     secrets: createSecretStore(AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY),
-    haptics: {
-      signalKeyPress: () => void Haptics.selectionAsync(),
-      signalSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-    },
+    haptics,
     applySystemTheme(scheme, backgroundColor) {
       Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme);
       void setBackgroundColorAsync(backgroundColor);

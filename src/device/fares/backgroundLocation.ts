@@ -7,18 +7,19 @@ import { toFix, TRACKING_OPTIONS } from './foregroundLocation';
 
 const TASK_NAME = 'gps-fare-fixes';
 
-function stopUpdates(): void {
-  // Rejects when the task is no longer registered, which is the expected end state.
-  Location.stopLocationUpdatesAsync(TASK_NAME).catch(() => undefined);
-}
-
 /** Call while the bundle loads: the system can run the task without mounting any view. */
 export function createBackgroundLocation(): BackgroundLocation {
   let activeListener: FixListener | null = null;
 
+  function stopWatching(): void {
+    activeListener = null;
+    // Rejects when the task is no longer registered, which is the expected end state.
+    Location.stopLocationUpdatesAsync(TASK_NAME).catch(() => undefined);
+  }
+
   defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
     // The registration outlives a killed process, and would drain the battery with no trip running.
-    if (!activeListener) return stopUpdates();
+    if (!activeListener) return stopWatching();
     if (error) return;
     for (const location of data.locations) activeListener(toFix(location));
   });
@@ -39,11 +40,11 @@ export function createBackgroundLocation(): BackgroundLocation {
           notificationBody: notification.body,
           killServiceOnDestroy: true,
         },
+      }).catch((error: unknown) => {
+        stopWatching();
+        throw error;
       });
-      return () => {
-        activeListener = null;
-        stopUpdates();
-      };
+      return stopWatching;
     },
   };
 }

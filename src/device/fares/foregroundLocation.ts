@@ -14,6 +14,8 @@ export const TRACKING_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: SECOND_MS,
   distanceInterval: 0,
+  // Android would ask for Google's network location, and reject the watch if the driver declined.
+  mayShowUserSettingsDialog: false,
 };
 
 export function toFix({ timestamp, coords }: Location.LocationObject): Fix {
