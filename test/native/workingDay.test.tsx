@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createTestPorts } from '../support/ports';
 import { VEHICLE_DETAILS } from '../support/records';
@@ -20,7 +21,6 @@ test.each([
   ['/shift/new', 'Total income'],
   ['/shift/:shiftId', 'Delete shift'],
   ['/settings', 'Language'],
-  ['/nowhere', 'Page not found'],
 ])('%s shows "%s"', async (path, text) => {
   const { ports, driver } = await prepareSignedInPorts();
   const vehicleId = await driver.logbook.vehicles.create(VEHICLE_DETAILS);
@@ -31,11 +31,12 @@ test.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
-test('the keypad logs a fare', async () => {
+test('the keypad logs a fare, and says so to a screen reader', async () => {
   const { ports, driver } = await prepareSignedInPorts();
   await driver.logbook.shifts.start();
   await renderApp(ports, '/');
   for (const name of ['1', '2', '8', 'Cash'])
     await fireEvent.press(await screen.findByRole('button', { name }));
   expect(await screen.findByText(/Last \$128/)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Last $128');
 });

@@ -12,12 +12,16 @@ import { Card, Divider } from '@/ui/components/Card';
 import { DateTimeInput } from '@/ui/components/DateTimeInput';
 import { FigureLine } from '@/ui/components/FigureLine';
 import { Page } from '@/ui/components/Page';
+import { TextScaleLimit } from '@/ui/components/TextScaleLimit';
 import { Typography } from '@/ui/components/Typography';
 import { TotalsBreakdown } from '@/ui/shifts/TotalsBreakdown';
 import { HistoryGate } from '@/ui/sync/HistoryGate';
 
 import { ExportButton } from './ExportButton';
 import { PeriodStepper } from './PeriodStepper';
+
+/** The button's notices are pinned with it, and must fit a small screen. */
+const MAX_FOOTER_SCALE = 1.3;
 
 function ExportTotals({ shifts, now }: { shifts: Shift[]; now: number }): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +64,11 @@ function ExportPage({
   return (
     <Page
       title={t('exporting.title')}
-      footer={<ExportButton {...buttonProps} disabled={shifts.length === 0} />}
+      footer={
+        <TextScaleLimit maxScale={MAX_FOOTER_SCALE}>
+          <ExportButton {...buttonProps} disabled={shifts.length === 0} />
+        </TextScaleLimit>
+      }
     >
       {children}
       <HistoryGate since={range.startAt}>
