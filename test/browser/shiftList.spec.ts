@@ -86,6 +86,7 @@ test('a loss is drawn below the zero line', async ({ phone, account }) => {
   const getBarBox = (name) =>
     phone
       .getButton(name)
+      .locator('..')
       .locator('rect')
       .evaluate((rect) => {
         const { y, height } = rect.getBBox();
