@@ -36,3 +36,15 @@ for (const look of LOOKS) {
     expect([...new Set(faults)]).toEqual([]);
   });
 }
+
+test('the audits report clipped text, a split figure and a message key', async ({ page }) => {
+  await page.setContent(`
+    <div style="width: 20px; overflow: hidden">Clipped</div>
+    <div style="width: 20px; overflow-wrap: break-word">12,345.6</div>
+    <div>shifts.fareCount</div>`);
+  expect([...(await findTextFaults({ page })), ...(await findUntranslatedText({ page }))]).toEqual([
+    'overflow: Clipped',
+    'split across lines: 12,345.6',
+    'untranslated: shifts.fareCount',
+  ]);
+});

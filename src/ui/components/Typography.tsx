@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Text, type TextProps, type TextStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
+import { useAnnouncement } from '@/ui/interaction/useAnnouncement';
 import {
   FIGURE_FONT,
   TYPE_SCALE,
@@ -21,14 +22,6 @@ export function useFontStyle(variant: TextVariant, maxScale = Infinity): TextSty
   return { fontSize, lineHeight: Math.round(fontSize * leading), ...face };
 }
 
-/** On a phone the roles `alert` and `status` announce nothing by themselves. */
-function useAnnouncement({ role, children }: TextProps): void {
-  const text = (role === 'alert' || role === 'status') && typeof children === 'string' && children;
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-}
-
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: PaletteColor;
@@ -47,7 +40,10 @@ export function Typography({
 }: TypographyProps): ReactElement {
   const palette = usePalette();
   const font = useFontStyle(variant, maxScale);
-  useAnnouncement(textProps);
+  const { role, children } = textProps;
+  // On a phone these roles announce nothing by themselves.
+  const isLiveRegion = role === 'alert' || role === 'status';
+  useAnnouncement(isLiveRegion && typeof children === 'string' ? children : undefined);
   return (
     <Text
       allowFontScaling={false}

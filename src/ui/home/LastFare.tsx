@@ -7,6 +7,7 @@ import { useLogbook } from '@/hooks/useServices';
 import { Tappable } from '@/ui/components/Tappable';
 import { Typography } from '@/ui/components/Typography';
 import { useAction } from '@/ui/interaction/useAction';
+import { useAnnouncement } from '@/ui/interaction/useAnnouncement';
 
 /** Two lines at this scale fit beside the amount, so the keys never move under the thumb. */
 const MAX_TEXT_SCALE = 1.1;
@@ -19,6 +20,11 @@ export function LastFare({ shift }: { shift: Shift }): ReactElement {
   const line = shift.incomeLines.findLast(
     ({ id, deletedAt }) => deletedAt === null || id === undoneId,
   );
+  const isUndone = Boolean(line?.deletedAt);
+  const message =
+    line &&
+    t(isUndone ? 'home.removedFare' : 'home.lastFare', { amount: formatAmount(line.amountHkd) });
+  useAnnouncement(message);
 
   const toggleFare = useAction(async ({ id, deletedAt }: IncomeLine) => {
     setUndoneId(id);
@@ -31,20 +37,14 @@ export function LastFare({ shift }: { shift: Shift }): ReactElement {
         {t('home.keypadHint')}
       </Typography>
     );
-  const isUndone = line.deletedAt !== null;
   return (
     <Tappable
       onPress={() => toggleFare.run(line)}
       disabled={toggleFare.isBusy}
       style={{ flexShrink: 1 }}
     >
-      <Typography color="quiet" maxScale={MAX_TEXT_SCALE}>
-        <Typography role="status" color={isUndone ? 'loss' : 'quiet'} maxScale={MAX_TEXT_SCALE}>
-          {t(isUndone ? 'home.removedFare' : 'home.lastFare', {
-            amount: formatAmount(line.amountHkd),
-          })}
-        </Typography>
-        {' · '}
+      <Typography color={isUndone ? 'loss' : 'quiet'} maxScale={MAX_TEXT_SCALE}>
+        {`${message} · `}
         <Typography variant="strong" color="link" maxScale={MAX_TEXT_SCALE}>
           {t(isUndone ? 'home.redo' : 'home.undo')}
         </Typography>
