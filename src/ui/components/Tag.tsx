@@ -10,7 +10,8 @@ export type TagTone = 'quiet' | 'gain' | 'loss' | 'caution' | TaxiType;
 
 function getColors(tone: TagTone, palette: Palette): { fill: string; text: PaletteColor } {
   if (tone === 'caution') return { fill: palette.cautionGround, text: tone };
-  if (tone === 'quiet' || tone === 'gain' || tone === 'loss') return { fill: palette.key, text: tone };
+  if (tone === 'quiet' || tone === 'gain' || tone === 'loss')
+    return { fill: palette.key, text: tone };
   return { fill: TAXI_COLORS[tone], text: 'onTaxi' };
 }
 
