@@ -39,6 +39,8 @@ export interface RecordStore extends ReadableState<RecordState> {
   transact<Result>(change: (transaction: RecordTransaction) => Promise<Result>): Promise<Result>;
   /** Loads the records that launch left out. A call after a failure tries again. */
   loadHistory(): Promise<void>;
+  /** Starts that load gently: it awaits `pause` between batches, until `loadHistory` is called. */
+  prefetchHistory(pause: () => Promise<void>): void;
   /** Sets `unreadableCount` to 0. The quarantined values stay on disk. */
   dismissUnreadable(): Promise<void>;
   /** Every loaded record, tombstones included. */
@@ -60,6 +62,8 @@ export async function openRecordStore(
   const unpublished = new Map<string, Entry>();
   const unsent = new Map<string, Entry>();
   let historyLoad: Promise<void> | undefined;
+  let pauseBetweenBatches: (() => Promise<void>) | undefined;
+  let endPause: (() => void) | undefined;
   let isClosed = false;
 
   await upgradeFormat(storage);
@@ -108,6 +112,14 @@ export async function openRecordStore(
     };
   }
 
+  function waitBetweenBatches(): Promise<void> {
+    return new Promise((resolve) => {
+      endPause = resolve;
+      if (pauseBetweenBatches) void pauseBetweenBatches().then(resolve);
+      else resolve();
+    });
+  }
+
   async function readHistory(): Promise<void> {
     try {
       setState({ history: 'loading' });
@@ -118,6 +130,7 @@ export async function openRecordStore(
         setState((state) => ({ completeSince: Math.min(state.completeSince, loadedSince) }));
         for (const batch of splitIntoBatches(stage, HISTORY_BATCH_SIZE)) {
           await enqueueWhileOpen(() => cache.load(batch.map((item) => item.key)));
+          if (batch.at(-1) !== order.at(-1)) await waitBetweenBatches();
         }
       }
       const unreadableCount = (await listUnreadableRecords(storage)).length;
@@ -142,7 +155,18 @@ export async function openRecordStore(
         if (staged.size > 0) publishEntries();
         return result;
       }),
-    loadHistory: () => (historyLoad ??= readHistory()),
+    loadHistory() {
+      pauseBetweenBatches = undefined;
+      endPause?.();
+      return (historyLoad ??= readHistory());
+    },
+    prefetchHistory(pause) {
+      if (historyLoad) return;
+      pauseBetweenBatches = pause;
+      historyLoad = readHistory();
+      // A failure shows as `history: 'failed'`, where the screens offer a retry.
+      historyLoad.catch(() => undefined);
+    },
     dismissUnreadable: () =>
       enqueueWhileOpen(async () => {
         await dismissUnreadableRecords(storage);

@@ -18,6 +18,8 @@ import { createSync, type Sync } from './sync/sync';
 
 /** Lets the first screen draw before older records are parsed. */
 const HISTORY_LOAD_DELAY_MS = 1000;
+/** Leaves the thread and the write queue mostly free for the keypad while they are parsed. */
+const HISTORY_PAUSE_MS = 50;
 
 interface Features {
   account: AccountServices;
@@ -80,9 +82,10 @@ export async function openDriver(
 
   const sync = createSync(context);
   sync.start();
-  // A failed load shows as `history: 'failed'`, where the screens offer a retry.
+  const pause = (): Promise<void> =>
+    new Promise((resolve) => ports.clock.schedule(resolve, HISTORY_PAUSE_MS));
   const cancelHistoryLoad = clock.schedule(
-    () => void records.loadHistory().catch(() => undefined),
+    () => records.prefetchHistory(pause),
     HISTORY_LOAD_DELAY_MS,
   );
 

@@ -122,3 +122,14 @@ test('while the history loads, every shift from completeSince on is in the state
     );
   }
 });
+
+test('loadHistory does not wait for the pause of a prefetch', async () => {
+  for (let week = 0; week < 40; week += 1) {
+    await logbook.shifts.stop(await logbook.shifts.start());
+    clock.advance(7 * 24 * HOUR_MS);
+  }
+  const reopened = await openRecordStore(storage, clock.now);
+  await new Promise((onPause) => reopened.prefetchHistory(() => new Promise(() => onPause())));
+  await reopened.loadHistory();
+  expect(reopened.getState().shifts).toHaveLength(40);
+});
