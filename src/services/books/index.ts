@@ -4,12 +4,13 @@ import { monthlyGoalSchema, type MonthlyGoal } from '@/core/books/goal';
 import { buildOverview } from '@/core/books/overview';
 import type { Period } from '@/core/periods';
 import { selectShiftsInPeriod } from '@/core/shifts/totals';
-import { formatIsoDate, toMillis } from '@/core/time';
+import { formatIsoDate, toMillis, type Time } from '@/core/time';
 import type { RecordState } from '@/db/recordState';
 import { openStoredValue, type StoredValue } from '@/db/storedValue';
 import { formatTaxYear } from '@/i18n/periodNames';
 
 import type { DriverContext } from '../context';
+import { loadHistorySince } from './completeness';
 import {
   formatBookingsCsv,
   formatProfileCsv,
@@ -47,8 +48,8 @@ export async function openBooksServices(context: DriverContext): Promise<BooksSe
     null,
   );
 
-  async function readRecords(): Promise<RecordState> {
-    await records.loadHistory();
+  async function readRecords(since?: Time): Promise<RecordState> {
+    await loadHistorySince(records, since);
     return records.getState();
   }
 
@@ -56,7 +57,7 @@ export async function openBooksServices(context: DriverContext): Promise<BooksSe
     goal,
 
     async shareShiftsCsv(range, options) {
-      const { shifts } = await readRecords();
+      const { shifts } = await readRecords(range.startAt);
       const dates = `${formatIsoDate(range.startAt)}-to-${formatIsoDate(toMillis(range.endAt) - 1)}`;
       await fileSharing.shareFile({
         name: `${buildBaseName(dates, options)}.csv`,
@@ -66,7 +67,7 @@ export async function openBooksServices(context: DriverContext): Promise<BooksSe
     },
 
     async shareTaxSummary(period, options) {
-      const { shifts, profile } = await readRecords();
+      const { shifts, profile } = await readRecords(period.startAt);
       const now = clock.now();
       const taxYear = buildOverview(shifts, period, now);
       await fileSharing.sharePdf(

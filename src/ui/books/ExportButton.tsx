@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { Instant } from '@/core/time';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDriver, usePorts } from '@/hooks/useServices';
 import type { ExportOptions } from '@/services/books';
@@ -21,6 +22,8 @@ interface ExportButtonProps {
   label: string;
   variant?: ActionVariant;
   disabled?: boolean;
+  /** The start of the exported period. Without it, the export waits for every record. */
+  since?: Instant;
   onExport(options: ExportOptions): Promise<void>;
 }
 
@@ -28,7 +31,12 @@ interface ExportButtonProps {
  * Runs `onExport` once this phone has all of the account's records, and otherwise asks first.
  * Its messages are inline, so that it can be used inside a dialog.
  */
-export function ExportButton({ label, onExport, ...buttonProps }: ExportButtonProps): ReactElement {
+export function ExportButton({
+  label,
+  since,
+  onExport,
+  ...buttonProps
+}: ExportButtonProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = usePorts();
   const { records, sync } = useDriver();
@@ -47,7 +55,7 @@ export function ExportButton({ label, onExport, ...buttonProps }: ExportButtonPr
     async ({ allowsPartial }: { allowsPartial: boolean }) => {
       setProblem(null);
       await new Promise<void>((resolve) => clock.schedule(resolve, RENDER_DELAY_MS));
-      const isComplete = await loadAllRecords(records, sync);
+      const isComplete = await loadAllRecords(records, sync, since);
       // After a long restore, the share sheet must not open over another screen.
       if (!isMounted.current) return;
       if (isComplete || allowsPartial) await onExport({ isPartial: !isComplete });

@@ -66,7 +66,7 @@ function ExportPage({
       title={t('exporting.title')}
       footer={
         <TextScaleLimit maxScale={MAX_FOOTER_SCALE}>
-          <ExportButton {...buttonProps} disabled={shifts.length === 0} />
+          <ExportButton {...buttonProps} since={range.startAt} disabled={shifts.length === 0} />
         </TextScaleLimit>
       }
     >
